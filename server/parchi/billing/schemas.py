@@ -1,0 +1,152 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from parchi import limits
+from parchi.outlets.schemas import Currency, Gstin
+from parchi.printing.schemas import PrintableResponse
+from parchi.schemas import (
+    Amount,
+    ApiModel,
+    DecimalString,
+    ListResponse,
+    Name,
+    Note,
+    Percent,
+    Reason,
+)
+
+
+class BillStatus(StrEnum):
+    UNPAID = "unpaid"
+    SETTLED = "settled"
+    VOID = "void"
+
+
+class PaymentMode(StrEnum):
+    UPI = "upi"
+    CARD = "card"
+    CASH = "cash"
+
+
+class BillDocumentType(StrEnum):
+    BILL = "bill"
+    TAX_INVOICE = "taxInvoice"
+    BILL_OF_SUPPLY = "billOfSupply"
+
+
+class BillPreviewQuery(ApiModel):
+    discount_amount: Amount | None = None
+    discount_percent: Percent | None = None
+
+
+class GenerateBillRequest(BillPreviewQuery):
+    id: UUID
+    expected_total: Amount | None = None
+    discount_reason: Note = ""
+    customer_name: Name | None = None
+    customer_gstin: Gstin | None = None
+    claim_print: bool = False
+
+
+class PaymentRequest(ApiModel):
+    id: UUID
+    mode: PaymentMode
+    amount: Amount
+    reference: Note | None = None
+
+
+class SettleBillRequest(ApiModel):
+    payments: list[PaymentRequest] = Field(max_length=limits.MAX_PAYMENTS_PER_BILL)
+
+
+class VoidBillRequest(ApiModel):
+    reason: Reason
+
+
+class BillHeader(ApiModel):
+    """The outlet, order and customer details as they were when the bill was generated."""
+
+    document_type: BillDocumentType
+    outlet_name: str
+    address: str
+    phone: str | None
+    gstin: str | None
+    fssai_number: str | None
+    upi_id: str | None
+    footer: str
+    currency: Currency
+    utc_offset_minutes: int
+    prices_include_tax: bool
+    table_label: str | None
+    token_number: int | None
+    waiter_name: str
+    customer_name: str | None
+    customer_gstin: str | None
+
+
+class BillLine(ApiModel):
+    menu_item_id: UUID
+    category_name: str
+    name: str
+    option_names: list[str]
+    qty: int
+    unit_price: DecimalString
+    amount: DecimalString
+
+
+class BillTax(ApiModel):
+    name: str
+    rate: DecimalString
+    taxable_amount: DecimalString
+    amount: DecimalString
+
+
+class BillPreviewResponse(ApiModel):
+    lines: list[BillLine]
+    subtotal: DecimalString
+    discount: DecimalString
+    discount_percent: DecimalString | None
+    taxable_amount: DecimalString
+    taxes: list[BillTax]
+    tax: DecimalString
+    round_off: DecimalString
+    total: DecimalString
+
+
+class PaymentResponse(ApiModel):
+    id: UUID
+    bill_id: UUID
+    mode: PaymentMode
+    amount: DecimalString
+    reference: str | None
+    voided: bool = Field(description="Replaced by a correction of the payment mode.")
+    created_at: datetime
+    created_by: UUID
+
+
+class BillResponse(BillPreviewResponse, PrintableResponse):
+    order_id: UUID
+    number: int
+    business_date: date
+    status: BillStatus
+    header: BillHeader
+    payments: list[PaymentResponse]
+    change_amount: DecimalString
+    void_reason: str
+    is_written_off: bool
+    refund_business_date: date | None = Field(
+        description="Set when the bill was voided after its own business date was closed."
+    )
+    created_at: datetime
+    settled_at: datetime | None
+    voided_at: datetime | None
+    live_until: datetime | None = Field(
+        description="The bill is part of the snapshot until this time. Null while it is unpaid."
+    )
+
+
+class BillListResponse(ListResponse[BillResponse]):
+    pass

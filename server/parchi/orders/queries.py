@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload, selectinload
+
+from parchi.extensions import db
+from parchi.orders.models import ACTIVE_STATUSES, Order
+from parchi.outlets.access import create_not_found_error, get_current_member
+
+ORDER_QUERY = (
+    select(Order)
+    .where(Order.id == bindparam("order_id"), Order.outlet_id == bindparam("outlet_id"))
+    .options(joinedload(Order.lines), joinedload(Order.table))
+)
+ACTIVE_ORDERS_QUERY = (
+    select(Order)
+    .where(Order.outlet_id == bindparam("outlet_id"), Order.status.in_(ACTIVE_STATUSES))
+    .order_by(Order.opened_at)
+    .options(selectinload(Order.lines))
+)
+TABLE_ORDERS_QUERY = ACTIVE_ORDERS_QUERY.where(Order.table_id == bindparam("table_id"))
+
+
+def find_order(order_id: UUID) -> Order | None:
+    """Return the order with its lines and table. An alias resolves to the order it joined."""
+    parameters = {"order_id": order_id, "outlet_id": get_current_member().outlet_id}
+    order = db.session.scalars(ORDER_QUERY, parameters).unique().one_or_none()
+    if order is not None and order.merged_into_order_id is not None:
+        return find_order(order.merged_into_order_id)
+    return order
+
+
+def get_order(order_id: UUID) -> Order:
+    order = find_order(order_id)
+    if order is None:
+        raise create_not_found_error(Order, order_id)
+    return order
+
+
+def list_active_orders() -> list[Order]:
+    parameters = {"outlet_id": get_current_member().outlet_id}
+    return list(db.session.scalars(ACTIVE_ORDERS_QUERY, parameters))
+
+
+def list_table_orders(table_id: UUID) -> list[Order]:
+    """Return the table's active orders: its main order and the parts split from it."""
+    parameters = {"outlet_id": get_current_member().outlet_id, "table_id": table_id}
+    return list(db.session.scalars(TABLE_ORDERS_QUERY, parameters))
+
+
+def find_main_table_order(table_id: UUID) -> Order | None:
+    orders = list_table_orders(table_id)
+    return next((order for order in orders if order.parent_order_id is None), None)

@@ -1,0 +1,79 @@
+"""The suite shares one migrated database. Each test works in an outlet of its own."""
+
+import flask_migrate
+import pytest
+
+from parchi import create_app
+from parchi.config import Settings
+from parchi.extensions import db
+from tests.support.database import REDIS_URL, create_temporary_database
+from tests.support.factories import OutletFactory
+
+
+@pytest.fixture(scope="session")
+def settings():
+    with create_temporary_database() as database_url:
+        yield Settings(
+            database_url=database_url,
+            redis_url=REDIS_URL,
+            jwt_secret_key="test-secret-with-at-least-32-characters",
+            mail_server="127.0.0.1",
+            mail_port=0,
+            mail_use_tls=False,
+            mail_default_sender="parchi@example.com",
+        )
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    app = create_app(settings)
+    with app.app_context():
+        flask_migrate.upgrade()
+    yield app
+    with app.app_context():
+        db.engine.dispose()
+
+
+@pytest.fixture
+def outlet(app):
+    return OutletFactory(app)
+
+
+@pytest.fixture
+def other_outlet(app):
+    return OutletFactory(app, name="Other Outlet")
+
+
+@pytest.fixture
+def owner(outlet):
+    return outlet.create_client("owner")
+
+
+@pytest.fixture
+def waiter(outlet):
+    return outlet.create_client("waiter")
+
+
+@pytest.fixture
+def second_waiter(outlet):
+    return outlet.create_client("waiter", display_name="Second Waiter")
+
+
+@pytest.fixture
+def kitchen(outlet):
+    return outlet.create_client("kitchen")
+
+
+@pytest.fixture
+def counter(outlet):
+    return outlet.create_client("counter")
+
+
+@pytest.fixture
+def table(outlet):
+    return outlet.create_table("T1")
+
+
+@pytest.fixture
+def dosa(outlet):
+    return outlet.create_item("Masala Dosa", "120.00")
