@@ -14,7 +14,10 @@ class AuditEntry(Base, kw_only=True):
     """One sensitive action. The database refuses to update or delete these rows."""
 
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "outlet_id", "business_date", "id"),)
+    __table_args__ = (
+        Index(None, "outlet_id", "id"),
+        Index(None, "outlet_id", "business_date", "id"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True, init=False)
     outlet_id: Mapped[UUID] = mapped_column(create_foreign_key("outlets.id"))
