@@ -1,9 +1,10 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from parchi import limits
+from parchi.menu.limits import MAX_CATEGORIES_PER_OUTLET
 from parchi.schemas import (
     ApiModel,
     DecimalString,
@@ -17,7 +18,22 @@ from parchi.schemas import (
     allow_omission,
 )
 
-OptionGroupIds = Annotated[list[UUID], Field(max_length=limits.MAX_OPTION_GROUPS_PER_ITEM)]
+
+def remove_duplicate_ids(ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(ids))
+
+
+UNIQUE_IDS = AfterValidator(remove_duplicate_ids)
+
+OptionGroupIds = Annotated[
+    list[UUID], Field(max_length=limits.MAX_OPTION_GROUPS_PER_ITEM), UNIQUE_IDS
+]
+MinChoices = Annotated[int, Field(ge=0, le=limits.MAX_OPTIONS_PER_GROUP, strict=True)]
+MaxChoices = Annotated[int, Field(ge=1, le=limits.MAX_OPTIONS_PER_GROUP, strict=True)]
+
+
+class StationRequest(ApiModel):
+    name: Label
 
 
 class StationResponse(RecordResponse):
@@ -26,11 +42,26 @@ class StationResponse(RecordResponse):
     deleted: bool
 
 
+class StationListResponse(ListResponse[StationResponse]):
+    pass
+
+
 class CreateCategoryRequest(ApiModel):
     name: Name
     station_id: UUID | None = None
     tax_name: Label | None = None
     tax_rate: Percent | None = None
+
+
+class UpdateCategoryRequest(PatchRequest):
+    name: Name = allow_omission()
+    station_id: UUID | None = allow_omission()
+    tax_name: Label | None = allow_omission()
+    tax_rate: Percent | None = allow_omission()
+
+
+class ReorderCategoriesRequest(ApiModel):
+    category_ids: Annotated[list[UUID], Field(max_length=MAX_CATEGORIES_PER_OUTLET), UNIQUE_IDS]
 
 
 class CategoryResponse(RecordResponse):
@@ -41,6 +72,35 @@ class CategoryResponse(RecordResponse):
     tax_name: str | None
     tax_rate: DecimalString | None = Field(description="Replaces the outlet's tax when set.")
     deleted: bool
+
+
+class CategoryListResponse(ListResponse[CategoryResponse]):
+    pass
+
+
+class OptionRequest(ApiModel):
+    id: UUID | None = Field(default=None, description="Omit it for a new option.")
+    name: Name
+    price: Price
+
+
+OptionRequests = Annotated[
+    list[OptionRequest], Field(min_length=1, max_length=limits.MAX_OPTIONS_PER_GROUP)
+]
+
+
+class CreateOptionGroupRequest(ApiModel):
+    name: Name
+    min_choices: MinChoices = 0
+    max_choices: MaxChoices = 1
+    options: OptionRequests
+
+
+class UpdateOptionGroupRequest(PatchRequest):
+    name: Name = allow_omission()
+    min_choices: MinChoices = allow_omission()
+    max_choices: MaxChoices = allow_omission()
+    options: OptionRequests = allow_omission()
 
 
 class MenuOption(ApiModel):
@@ -56,6 +116,10 @@ class OptionGroupResponse(RecordResponse):
     max_choices: int
     options: list[MenuOption]
     deleted: bool
+
+
+class OptionGroupListResponse(ListResponse[OptionGroupResponse]):
+    pass
 
 
 class CreateMenuItemRequest(ApiModel):
@@ -74,6 +138,10 @@ class UpdateMenuItemRequest(PatchRequest):
     is_veg: bool = allow_omission()
     available: bool = allow_omission()
     option_group_ids: OptionGroupIds = allow_omission()
+
+
+class SetAvailabilityRequest(ApiModel):
+    available: bool
 
 
 class MenuItemResponse(RecordResponse):

@@ -3,7 +3,15 @@ from typing import Annotated
 
 from pydantic import Field
 
-from parchi.schemas import ApiModel, Label, ListResponse, RecordResponse
+from parchi import limits
+from parchi.schemas import (
+    ApiModel,
+    Label,
+    ListResponse,
+    PatchRequest,
+    RecordResponse,
+    allow_omission,
+)
 
 SeatCount = Annotated[int, Field(ge=1, le=99, strict=True)]
 
@@ -18,6 +26,16 @@ class CreateTableRequest(ApiModel):
     label: Label
     seats: SeatCount
     section: Label | None = None
+
+
+class CreateTablesRequest(ApiModel):
+    tables: list[CreateTableRequest] = Field(min_length=1, max_length=limits.MAX_TABLES_PER_OUTLET)
+
+
+class UpdateTableRequest(PatchRequest):
+    label: Label = allow_omission()
+    seats: SeatCount = allow_omission()
+    section: Label | None = allow_omission()
 
 
 class TableResponse(RecordResponse):
