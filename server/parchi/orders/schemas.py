@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field
 
 from parchi import limits
 from parchi.schemas import (
@@ -69,19 +69,9 @@ LineRequests = Annotated[
 class CreateOrderRequest(QueuedWriteRequest):
     id: UUID
     type: OrderType
-    table_id: UUID | None = Field(default=None, validate_default=True)
+    table_id: UUID | None = Field(default=None, description="Set for dineIn orders only.")
     customer_name: Label | None = None
     lines: LineRequests = Field(default_factory=list)
-
-    @field_validator("table_id")
-    @classmethod
-    def validate_table_id(cls, table_id: UUID | None, info: ValidationInfo) -> UUID | None:
-        order_type = info.data.get("type")
-        if order_type is OrderType.DINE_IN and table_id is None:
-            raise ValueError("tableId is required when type=dineIn")
-        if order_type is OrderType.TAKEAWAY and table_id is not None:
-            raise ValueError("tableId must be null when type=takeaway")
-        return table_id
 
 
 class UpdateOrderRequest(ApiModel):

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from parchi.clock import get_current_time
 from parchi.error_codes import ErrorCode
-from parchi.errors import ConflictError
+from parchi.errors import ConflictError, InvalidInputError
 from parchi.extensions import db
 from parchi.orders import lines, states
 from parchi.orders.lines import SavePurpose
@@ -44,6 +44,9 @@ def create_order(request: CreateOrderRequest) -> Order:
 
 
 def open_order(request: CreateOrderRequest) -> Order:
+    if (request.type is OrderType.DINE_IN) != (request.table_id is not None):
+        message = f"table_id={request.table_id} is not valid for type={request.type}"
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message, field="tableId")
     if request.table_id is None:
         order = add_order(request.id, table=None, customer_name=request.customer_name)
         order.token_number = allocate_token_number(get_current_outlet())

@@ -1,0 +1,44 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from tests.support.client import build_line
+
+
+@pytest.fixture
+def kot(waiter, table, dosa):
+    return waiter.send_kot(waiter.open_order(table), [build_line(dosa)])
+
+
+def set_status(client, kot, status):
+    return client.patch(f"/kots/{kot['id']}", {"status": status}).json
+
+
+def list_board_numbers(client):
+    return [kot["number"] for kot in client.get("/kots").json["items"]]
+
+
+def test_board_lists_oldest_first(waiter, kitchen, kot, dosa):
+    waiter.send_kot(waiter.open_order(), [build_line(dosa)])
+    set_status(kitchen, kot, "preparing")
+
+    assert list_board_numbers(kitchen) == [1, 2]
+
+
+def test_ready_status_records_its_time(kitchen, kot):
+    assert set_status(kitchen, kot, "ready")["readyAt"] is not None
+
+
+def test_undoing_ready_clears_its_time(kitchen, kot):
+    set_status(kitchen, kot, "ready")
+
+    assert set_status(kitchen, kot, "preparing")["readyAt"] is None
+
+
+def test_ready_card_expires_before_unfinished_card(waiter, kitchen, kot, dosa, time_machine):
+    waiter.send_kot(waiter.open_order(), [build_line(dosa)])
+    set_status(kitchen, kot, "ready")
+
+    time_machine.move_to(datetime.now(UTC) + timedelta(hours=2))
+
+    assert list_board_numbers(kitchen) == [2]
