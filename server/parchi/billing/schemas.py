@@ -1,8 +1,9 @@
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidationInfo, field_validator
 
 from parchi import limits
 from parchi.outlets.schemas import Currency, Gstin
@@ -14,9 +15,13 @@ from parchi.schemas import (
     ListResponse,
     Name,
     Note,
+    PageQuery,
     Percent,
     Reason,
 )
+
+# Inside a model with a field named `date`, that name no longer refers to the type.
+BusinessDate = date
 
 
 class BillStatus(StrEnum):
@@ -41,6 +46,13 @@ class BillPreviewQuery(ApiModel):
     discount_amount: Amount | None = None
     discount_percent: Percent | None = None
 
+    @field_validator("discount_percent")
+    @classmethod
+    def reject_two_discounts(cls, percent: Decimal | None, info: ValidationInfo) -> Decimal | None:
+        if percent is not None and info.data.get("discount_amount") is not None:
+            raise ValueError("discountAmount and discountPercent are mutually exclusive")
+        return percent
+
 
 class GenerateBillRequest(BillPreviewQuery):
     id: UUID
@@ -61,9 +73,36 @@ class PaymentRequest(ApiModel):
 class SettleBillRequest(ApiModel):
     payments: list[PaymentRequest] = Field(max_length=limits.MAX_PAYMENTS_PER_BILL)
 
+    @field_validator("payments")
+    @classmethod
+    def reject_duplicate_ids(cls, payments: list[PaymentRequest]) -> list[PaymentRequest]:
+        if len({payment.id for payment in payments}) < len(payments):
+            raise ValueError("payment ids are not unique")
+        return payments
+
+
+class CorrectPaymentRequest(ApiModel):
+    id: UUID = Field(description="The id of the payment that replaces the wrong one.")
+    mode: PaymentMode
+    reference: Note | None = None
+    reason: Reason
+
 
 class VoidBillRequest(ApiModel):
     reason: Reason
+
+
+class BusinessDateQuery(ApiModel):
+    date: BusinessDate | None = Field(
+        default=None, description="Defaults to the current business date."
+    )
+
+
+class BillListQuery(BusinessDateQuery, PageQuery):
+    mode: PaymentMode | None = None
+    status: BillStatus | None = Field(
+        default=None, description="`void` also lists earlier bills that were refunded on the date."
+    )
 
 
 class BillHeader(ApiModel):
@@ -130,12 +169,15 @@ class PaymentResponse(ApiModel):
 class BillResponse(BillPreviewResponse, PrintableResponse):
     order_id: UUID
     number: int
-    business_date: date
+    business_date: date = Field(
+        description="An unpaid bill moves to the date on which it is settled or voided."
+    )
     status: BillStatus
     header: BillHeader
     payments: list[PaymentResponse]
     change_amount: DecimalString
     void_reason: str
+    voided_by_name: str | None
     is_written_off: bool
     refund_business_date: date | None = Field(
         description="Set when the bill was voided after its own business date was closed."
@@ -150,3 +192,17 @@ class BillResponse(BillPreviewResponse, PrintableResponse):
 
 class BillListResponse(ListResponse[BillResponse]):
     pass
+
+
+class PaymentTotal(ApiModel):
+    mode: PaymentMode
+    amount: DecimalString
+
+
+class SalesTotalsResponse(ApiModel):
+    bill_count: int
+    sales: DecimalString
+    refund_count: int
+    refunds: DecimalString = Field(description="Bills of closed days that were voided.")
+    net_sales: DecimalString
+    payments: list[PaymentTotal] = Field(description="Every mode. The amounts sum to netSales.")

@@ -1,0 +1,91 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_
+
+from parchi.billing.ledger import get_sales_totals
+from parchi.billing.models import Bill, Payment
+from parchi.billing.schemas import (
+    BillListQuery,
+    BillStatus,
+    BusinessDateQuery,
+    SalesTotalsResponse,
+)
+from parchi.clock import get_current_time
+from parchi.error_codes import ErrorCode
+from parchi.errors import ForbiddenError
+from parchi.extensions import db
+from parchi.outlets.access import (
+    get_current_member,
+    get_current_outlet,
+    get_outlet_record,
+    select_outlet_records,
+)
+from parchi.outlets.numbering import get_business_date
+from parchi.outlets.roles import Role
+from parchi.schemas import Page
+
+
+def list_live_bills() -> list[Bill]:
+    """Return the unpaid bills, and the others while a device may still have to print them."""
+    is_live = or_(Bill.live_until.is_(None), Bill.live_until > get_current_time())
+    query = select_outlet_records(Bill).where(is_live).order_by(Bill.number)
+    return list(db.session.scalars(query).unique())
+
+
+def get_order_bill(order_id: UUID) -> Bill:
+    """Return the one bill of a billed or settled order that is not void."""
+    query = select_outlet_records(Bill).where(
+        Bill.order_id == order_id, Bill.status != BillStatus.VOID
+    )
+    return db.session.scalars(query).unique().one()
+
+
+def get_visible_bill(bill_id: UUID) -> Bill:
+    """Return a bill that is live or whose business date the current member may read."""
+    bill = get_outlet_record(Bill, bill_id)
+    if bill.live_until is not None and bill.live_until <= get_current_time():
+        check_date_visible(bill.business_date)
+    return bill
+
+
+def list_bills(query: BillListQuery) -> Page[Bill]:
+    """Return one page of a date's bills, newest first. The cursor is a bill number."""
+    business_date = query.date or get_business_date(get_current_outlet())
+    check_date_visible(business_date)
+    statement = (
+        select_outlet_records(Bill)
+        .where(*create_list_conditions(query, business_date))
+        .order_by(Bill.number.desc())
+        .limit(query.limit + 1)
+    )
+    bills = db.session.scalars(statement).unique().all()
+    items = bills[: query.limit]
+    return Page(items, str(items[-1].number) if len(bills) > query.limit else None)
+
+
+def create_list_conditions(query: BillListQuery, business_date: date) -> list[ColumnElement[bool]]:
+    date_condition = Bill.business_date == business_date
+    if query.status is BillStatus.VOID:
+        date_condition = or_(date_condition, Bill.refund_business_date == business_date)
+    conditions = [date_condition]
+    if query.status is not None:
+        conditions.append(Bill.status == query.status)
+    if query.mode is not None:
+        conditions.append(Bill.payments.any(and_(Payment.mode == query.mode, ~Payment.voided)))
+    if query.cursor is not None:
+        conditions.append(Bill.number < int(query.cursor))
+    return conditions
+
+
+def get_day_totals(query: BusinessDateQuery) -> SalesTotalsResponse:
+    outlet = get_current_outlet()
+    business_date = query.date or get_business_date(outlet)
+    return get_sales_totals(outlet.id, business_date, business_date)
+
+
+def check_date_visible(business_date: date) -> None:
+    is_waiter = get_current_member().role is Role.WAITER
+    if is_waiter and business_date != get_business_date(get_current_outlet()):
+        message = f"role=waiter cannot read the bills of business_date={business_date}"
+        raise ForbiddenError(ErrorCode.ROLE_FORBIDDEN, message)
