@@ -62,6 +62,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("join_code", name=op.f("uq_outlets_join_code")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -272,6 +284,9 @@ def upgrade() -> None:
         ["outlet_id", "business_date", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_audit_entries_outlet_id_id"), "audit_entries", ["outlet_id", "id"], unique=False
+    )
     op.create_table(
         "categories",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -436,6 +451,103 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_printers_outlet_id"), "printers", ["outlet_id"], unique=False)
     op.create_table(
+        "bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("unpaid", "settled", "void", name="billstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("live_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("header", postgresql.JSONB(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount_percent", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("taxable_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("taxes", postgresql.JSONB(), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("change_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.Column("voided_by_name", sa.Text(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=False),
+        sa.Column("is_written_off", sa.Boolean(), nullable=False),
+        sa.Column("refund_business_date", sa.Date(), nullable=True),
+        sa.Column("print_jobs", postgresql.JSONB(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "LEAST(subtotal, discount, taxable_amount, tax, total, change_amount) >= 0",
+            name=op.f("ck_bills_amounts_not_negative"),
+        ),
+        sa.CheckConstraint("discount <= subtotal", name=op.f("ck_bills_discount_within_subtotal")),
+        sa.CheckConstraint(
+            "total = taxable_amount + tax + round_off", name=op.f("ck_bills_total_equals_parts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["members.id"],
+            name=op.f("fk_bills_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"],
+            ["orders.id"],
+            name=op.f("fk_bills_order_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["outlet_id"],
+            ["outlets.id"],
+            name=op.f("fk_bills_outlet_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["voided_by"],
+            ["members.id"],
+            name=op.f("fk_bills_voided_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bills")),
+        sa.UniqueConstraint("outlet_id", "number", name=op.f("uq_bills_outlet_id_number")),
+    )
+    op.create_index(
+        op.f("ix_bills_outlet_id_business_date_number"),
+        "bills",
+        ["outlet_id", "business_date", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bills_outlet_id_live_until"), "bills", ["outlet_id", "live_until"], unique=False
+    )
+    op.create_index(
+        "ix_bills_void",
+        "bills",
+        ["outlet_id", "business_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'void'"),
+    )
+    op.create_index(
+        "uq_bills_order",
+        "bills",
+        ["order_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'void'"),
+    )
+    op.create_table(
         "kots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("outlet_id", sa.Uuid(), nullable=False),
@@ -587,9 +699,169 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_order_lines_kot_id"), "order_lines", ["kot_id"], unique=False)
     op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum("upi", "card", "cash", name="paymentmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=True),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("reversal_business_date", sa.Date(), nullable=True),
+        sa.Column("voided", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["bill_id"],
+            ["bills.id"],
+            name=op.f("fk_payments_bill_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["members.id"],
+            name=op.f("fk_payments_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["outlet_id"],
+            ["outlets.id"],
+            name=op.f("fk_payments_outlet_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_bill_id"), "payments", ["bill_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_outlet_id_business_date"),
+        "payments",
+        ["outlet_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_reversed",
+        "payments",
+        ["outlet_id", "reversal_business_date"],
+        unique=False,
+        postgresql_where=sa.text("reversal_business_date IS NOT NULL"),
+    )
+    op.create_table(
+        "sale_lines",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("is_refund", sa.Boolean(), nullable=False),
+        sa.Column("menu_item_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("category_name", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Integer(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bill_id"],
+            ["bills.id"],
+            name=op.f("fk_sale_lines_bill_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sale_lines")),
+    )
+    op.create_index(
+        op.f("ix_sale_lines_outlet_id_business_date"),
+        "sale_lines",
+        ["outlet_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
+        "sale_taxes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("is_refund", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("rate", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("taxable_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bill_id"],
+            ["bills.id"],
+            name=op.f("fk_sale_taxes_bill_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sale_taxes")),
+    )
+    op.create_index(
+        op.f("ix_sale_taxes_outlet_id_business_date"),
+        "sale_taxes",
+        ["outlet_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("is_refund", sa.Boolean(), nullable=False),
+        sa.Column("local_hour", sa.Integer(), nullable=False),
+        sa.Column("waiter_id", sa.Uuid(), nullable=False),
+        sa.Column("waiter_name", sa.Text(), nullable=False),
+        sa.Column(
+            "order_type",
+            sa.Enum("dineIn", "takeaway", name="ordertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("taxable_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("round_off", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["bill_id"],
+            ["bills.id"],
+            name=op.f("fk_sales_bill_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+    )
+    op.create_index(
+        op.f("ix_sales_outlet_id_business_date"),
+        "sales",
+        ["outlet_id", "business_date"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_sales_outlet_id_business_date"), table_name="sales")
+    op.drop_table("sales")
+    op.drop_index(op.f("ix_sale_taxes_outlet_id_business_date"), table_name="sale_taxes")
+    op.drop_table("sale_taxes")
+    op.drop_index(op.f("ix_sale_lines_outlet_id_business_date"), table_name="sale_lines")
+    op.drop_table("sale_lines")
+    op.drop_index(
+        "ix_payments_reversed",
+        table_name="payments",
+        postgresql_where=sa.text("reversal_business_date IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_payments_outlet_id_business_date"), table_name="payments")
+    op.drop_index(op.f("ix_payments_bill_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_index(op.f("ix_order_lines_order_id"), table_name="order_lines")
     op.drop_index(op.f("ix_order_lines_kot_id"), table_name="order_lines")
     op.drop_table("order_lines")
@@ -597,6 +869,13 @@ def downgrade() -> None:
     op.drop_table("menu_items")
     op.drop_index(op.f("ix_kots_outlet_id_live_until"), table_name="kots")
     op.drop_table("kots")
+    op.drop_index(
+        "uq_bills_order", table_name="bills", postgresql_where=sa.text("status <> 'void'")
+    )
+    op.drop_index("ix_bills_void", table_name="bills", postgresql_where=sa.text("status = 'void'"))
+    op.drop_index(op.f("ix_bills_outlet_id_live_until"), table_name="bills")
+    op.drop_index(op.f("ix_bills_outlet_id_business_date_number"), table_name="bills")
+    op.drop_table("bills")
     op.drop_index(op.f("ix_printers_outlet_id"), table_name="printers")
     op.drop_table("printers")
     op.drop_index(
@@ -612,6 +891,7 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_index(op.f("ix_categories_outlet_id"), table_name="categories")
     op.drop_table("categories")
+    op.drop_index(op.f("ix_audit_entries_outlet_id_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_outlet_id_business_date_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_write_log_created_at"), table_name="write_log")
@@ -627,4 +907,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
     op.drop_table("users")
+    op.drop_table("sign_in_codes")
     op.drop_table("outlets")
