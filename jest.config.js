@@ -1,0 +1,32 @@
+const sharedConfig = {
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
+  moduleNameMapper: {
+    "\\.css$": "<rootDir>/test/setup/empty-stylesheet.js",
+    "^@/assets/(.*)$": "<rootDir>/assets/$1",
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@test/(.*)$": "<rootDir>/test/$1",
+  },
+}
+
+/** @type {import("jest").Config} */
+module.exports = {
+  // On a cold cache, the first screen test of a file also transforms every route.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "native",
+      preset: "jest-expo",
+      testMatch: ["**/*.test.tsx", "<rootDir>/src/adapters/**/*.test.ts"],
+      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFilesAfterEnv: ["<rootDir>/test/setup/native.js"],
+    },
+    {
+      ...sharedConfig,
+      displayName: "node",
+      testEnvironment: "node",
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/adapters/"],
+    },
+  ],
+}

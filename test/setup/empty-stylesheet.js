@@ -1,0 +1,2 @@
+// Metro compiles global.css; Jest cannot parse it.
+module.exports = {}

@@ -1,0 +1,9 @@
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"))
+
+// Jest performs no layout, so FlashList would measure an empty viewport and render no rows.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
+}))
