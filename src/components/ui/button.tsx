@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native"
+import { Button as PaperButton } from "react-native-paper"
+
+import type { IconName } from "@/components/ui/icon"
+import { useThemeColors } from "@/hooks/use-theme-colors"
+import { type ColorToken, CORNER_RADIUS, FONT_FAMILIES, TOUCH_TARGET_SIZE } from "@/lib/theme"
+
+type ButtonVariant = "primary" | "secondary" | "outlined" | "text" | "danger" | "danger-text"
+
+type VariantColors = { label: ColorToken; background?: ColorToken; border?: ColorToken }
+
+const VARIANT_COLORS: Record<ButtonVariant, VariantColors> = {
+  primary: { label: "on-primary", background: "primary" },
+  secondary: { label: "on-secondary", background: "secondary" },
+  outlined: { label: "primary", border: "accent" },
+  text: { label: "primary" },
+  danger: { label: "card", background: "on-danger" },
+  "danger-text": { label: "on-danger" },
+}
+
+export type ButtonProps = {
+  label: string
+  onPress(): void
+  variant?: ButtonVariant
+  icon?: IconName
+  isDisabled?: boolean
+  isLoading?: boolean
+  /** Gives the pill shape of a floating action. */
+  isRound?: boolean
+  accessibilityLabel?: string
+  /** Positions the button, for example "flex-1". */
+  className?: string
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  icon,
+  isDisabled = false,
+  isLoading = false,
+  isRound = false,
+  accessibilityLabel,
+  className,
+}: ButtonProps) {
+  const colors = useThemeColors()
+  const { label: labelColor, background, border } = VARIANT_COLORS[variant]
+
+  return (
+    <View className={className}>
+      <PaperButton
+        mode={background ? "contained" : "text"}
+        icon={icon}
+        loading={isLoading}
+        disabled={isDisabled || isLoading}
+        onPress={() => onPress()}
+        accessibilityLabel={accessibilityLabel ?? label}
+        buttonColor={background && colors[background]}
+        textColor={colors[labelColor]}
+        style={[
+          { borderRadius: isRound ? TOUCH_TARGET_SIZE : CORNER_RADIUS },
+          border && { borderWidth: 1, borderColor: colors[isDisabled ? "border" : border] },
+        ]}
+        contentStyle={[styles.content, border && styles.borderedContent]}
+        labelStyle={styles.label}
+      >
+        {label}
+      </PaperButton>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: TOUCH_TARGET_SIZE + 2 },
+  borderedContent: { minHeight: TOUCH_TARGET_SIZE },
+  label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22, flexShrink: 1 },
+})
