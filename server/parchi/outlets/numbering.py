@@ -7,14 +7,19 @@ from parchi.clock import get_current_time
 from parchi.outlets.models import Outlet
 
 
+def get_calendar_business_date(outlet: Outlet) -> date:
+    """Return the business date by the clock alone."""
+    local_time = get_current_time().astimezone(ZoneInfo(outlet.time_zone))
+    return (local_time - timedelta(hours=outlet.day_start_hour)).date()
+
+
 def get_business_date(outlet: Outlet) -> date:
     """Return the date that new KOTs, bills and refunds belong to.
 
     Closing a day starts the next one early. The date never moves backwards, so a change of
     `time_zone` or `day_start_hour` cannot repeat a day's numbers.
     """
-    local_time = get_current_time().astimezone(ZoneInfo(outlet.time_zone))
-    candidates = [(local_time - timedelta(hours=outlet.day_start_hour)).date()]
+    candidates = [get_calendar_business_date(outlet)]
     if outlet.daily_counter_date is not None:
         candidates.append(outlet.daily_counter_date)
     if outlet.last_closed_business_date is not None:
