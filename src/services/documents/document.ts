@@ -1,0 +1,35 @@
+import type { PrintJob } from "@/lib/records"
+
+export const CHARACTER_SCALES = {
+  normal: { width: 1, height: 1 },
+  tall: { width: 1, height: 2 },
+  large: { width: 2, height: 2 },
+}
+
+export type TextSize = keyof typeof CHARACTER_SCALES
+
+type TextStyle = {
+  size?: TextSize
+  isBold?: boolean
+  /** Precedes the first line. Wrapped lines are indented by its width. */
+  prefix?: string
+}
+
+export type TextBlock = TextStyle & { type: "text"; text: string; alignment?: "left" | "center" }
+
+/** `label` wraps, and `value` stays unbroken at the right edge. */
+export type RowBlock = TextStyle & { type: "row"; label: string; value: string }
+
+export type Block = TextBlock | RowBlock | { type: "divider" } | { type: "qr"; content: string }
+
+/** The content of a ticket, independent of paper width and output format. */
+export type PrintDocument = { title: string; blocks: Block[] }
+
+export type CopyFlags = Pick<PrintJob, "isReprint" | "mayHavePrinted">
+
+export const DIVIDER: Block = { type: "divider" }
+
+/** Removes the entries that `condition && block` leaves when the condition is falsy. */
+export function compactBlocks(entries: (Block | false | null | undefined | "")[]): Block[] {
+  return entries.filter((entry): entry is Block => Boolean(entry))
+}
