@@ -1,15 +1,9 @@
-"""Protect financial records
-
-Revision ID: 0002
-Revises: 0001
-"""
+"""Protect financial records"""
 
 from alembic import op
 
 revision = "0002"
 down_revision = "0001"
-branch_labels = None
-depends_on = None
 
 REFUSED_OPERATIONS_BY_TABLE = {
     "bills": "DELETE OR TRUNCATE",
@@ -18,7 +12,7 @@ REFUSED_OPERATIONS_BY_TABLE = {
 }
 
 
-def upgrade():
+def upgrade() -> None:
     op.execute(
         """
         CREATE FUNCTION refuse_operation() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -36,7 +30,7 @@ def upgrade():
         )
 
 
-def downgrade():
+def downgrade() -> None:
     for table in REFUSED_OPERATIONS_BY_TABLE:
         op.execute(f"DROP TRIGGER protect_{table} ON {table}")
     op.execute("DROP FUNCTION refuse_operation()")

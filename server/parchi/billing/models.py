@@ -16,7 +16,7 @@ from parchi.printing.models import PrintableRecord
 
 
 class Payment(Base, kw_only=True):
-    """Adds `amount` to its mode on `business_date`, and subtracts it on `reversal_business_date`."""
+    """Adds to its mode's total on `business_date`, and subtracts on `reversal_business_date`."""
 
     __tablename__ = "payments"
     __table_args__ = (

@@ -12,7 +12,7 @@ from parchi.printing.job_states import AUTOMATIC_RETRY_PERIOD
 
 
 def publish_bill(bill: Bill) -> None:
-    """Send the bill to devices. A settled or void bill stays live while its print may be retried."""
+    """Send the bill to devices. Once settled or void, it is live while a print may be retried."""
     if bill.status is not BillStatus.UNPAID:
         bill.live_until = get_current_time() + AUTOMATIC_RETRY_PERIOD
     publish_record(EventType.BILL_UPDATED, bill, BillResponse, roles=SERVICE_ROLES)
