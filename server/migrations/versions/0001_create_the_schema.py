@@ -316,6 +316,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_categories_outlet_id"), "categories", ["outlet_id"], unique=False)
     op.create_table(
+        "device_presences",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_id", sa.Uuid(), nullable=True),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_device_presences_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("member_id", "session_id", name=op.f("pk_device_presences")),
+    )
+    op.create_index(
+        op.f("ix_device_presences_socket_id"), "device_presences", ["socket_id"], unique=False
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("outlet_id", sa.Uuid(), nullable=False),
@@ -889,6 +907,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("status IN ('open', 'billed')"),
     )
     op.drop_table("orders")
+    op.drop_index(op.f("ix_device_presences_socket_id"), table_name="device_presences")
+    op.drop_table("device_presences")
     op.drop_index(op.f("ix_categories_outlet_id"), table_name="categories")
     op.drop_table("categories")
     op.drop_index(op.f("ix_audit_entries_outlet_id_id"), table_name="audit_entries")
