@@ -1,5 +1,5 @@
 from pydantic import Field, ValidationError, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -9,8 +9,14 @@ MIN_SECRET_LENGTH = 32
 class Settings(BaseSettings):
     """The server's settings. Each is read from the environment variable of the same name."""
 
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
-    redis_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_url: str = Field(pattern=r"^rediss?://")
+    redis_key_prefix: str = ""
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    sign_in_limit_per_ip: int = Field(default=300, ge=1)
     jwt_secret_key: str = Field(min_length=MIN_SECRET_LENGTH)
     mail_server: str
     mail_port: int

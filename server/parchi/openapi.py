@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from parchi.auth.sessions import SECURITY_SCHEME_NAME
 from parchi.errors import ErrorResponse
 from parchi.outlets.access import OUTLET_ID_HEADER, ROLES_EXTENSION
-from parchi.outlets.idempotency import IDEMPOTENCY_KEY_HEADER, IDEMPOTENCY_KEY_PATTERN
+from parchi.request import IDEMPOTENCY_KEY_HEADER, IDEMPOTENCY_KEY_PATTERN
 from parchi.sync.schemas import ServerMessage
 
 JsonObject = dict[str, Any]

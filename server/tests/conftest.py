@@ -6,19 +6,27 @@ import pytest
 from parchi import create_app
 from parchi.config import Settings
 from parchi.extensions import db
-from tests.support.database import REDIS_URL, create_temporary_database
+from tests.support.database import REDIS_URL, create_redis_key_prefix, create_temporary_database
 from tests.support.factories import OutletFactory
+from tests.support.mail import start_smtp_server
 
 
 @pytest.fixture(scope="session")
-def settings():
-    with create_temporary_database() as database_url:
+def mailbox():
+    with start_smtp_server() as mailbox:
+        yield mailbox
+
+
+@pytest.fixture(scope="session")
+def settings(mailbox):
+    with create_temporary_database() as database_url, create_redis_key_prefix() as key_prefix:
         yield Settings(
             database_url=database_url,
             redis_url=REDIS_URL,
+            redis_key_prefix=key_prefix,
             jwt_secret_key="test-secret-with-at-least-32-characters",
             mail_server="127.0.0.1",
-            mail_port=0,
+            mail_port=mailbox.port,
             mail_use_tls=False,
             mail_default_sender="parchi@example.com",
         )
@@ -27,6 +35,8 @@ def settings():
 @pytest.fixture(scope="session")
 def app(settings):
     app = create_app(settings)
+    # Tasks run inside the request. Tests of the real worker start their own processes.
+    app.extensions["celery"].conf.task_always_eager = True
     with app.app_context():
         flask_migrate.upgrade()
     yield app

@@ -1,9 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from parchi.schemas import ApiModel
+
+# A mail server on a private network may serve these domains.
+SPECIAL_USE_DOMAIN_NAMES.remove("local")
+SPECIAL_USE_DOMAIN_NAMES.remove("test")
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 

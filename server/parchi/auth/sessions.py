@@ -10,6 +10,7 @@ from flask import Response, g, make_response
 from flask_jwt_extended import create_access_token, get_jwt_identity, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from sqlalchemy import delete, func, select
 
 from parchi.auth.models import DeviceSession
 from parchi.error_codes import ErrorCode
@@ -17,6 +18,8 @@ from parchi.errors import UnauthorizedError
 from parchi.extensions import db
 
 SECURITY_SCHEME_NAME = "bearerToken"
+# The payload of a notification is the id of the revoked session.
+REVOCATION_CHANNEL = "session_revocations"
 
 ParamsT = ParamSpec("ParamsT")
 
@@ -27,6 +30,13 @@ document_route = APIScaffold().doc
 def create_token(session: DeviceSession) -> str:
     token: str = create_access_token(identity=str(session.id))
     return token
+
+
+def revoke_session(session_id: UUID) -> None:
+    """Delete the session, and tell every API process to close its sockets."""
+    db.session.execute(delete(DeviceSession).where(DeviceSession.id == session_id))
+    db.session.execute(select(func.pg_notify(REVOCATION_CHANNEL, str(session_id))))
+    db.session.commit()
 
 
 def read_session_id() -> UUID:

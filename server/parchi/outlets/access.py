@@ -47,8 +47,10 @@ def require_role(
     def decorate_view(view: Callable[ParamsT, object]) -> Callable[ParamsT, Response]:
         @wraps(view)
         def authorize_request(*args: ParamsT.args, **kwargs: ParamsT.kwargs) -> Response:
-            g.device_id, g.member = authenticate_member(read_session_id(), read_outlet_id())
-            check_role(g.member, roles)
+            session_id = read_session_id()
+            header_value = request.headers.get(OUTLET_ID_HEADER, "")
+            outlet_id = parse_outlet_id(header_value, field=OUTLET_ID_HEADER)
+            check_role(authenticate_member(session_id, outlet_id), roles)
             return make_response(view(*args, **kwargs))
 
         extensions = {ROLES_EXTENSION: list(roles)}
@@ -59,18 +61,16 @@ def require_role(
     return decorate_view
 
 
-def read_outlet_id() -> UUID:
+def parse_outlet_id(value: str, *, field: str) -> UUID:
     try:
-        return UUID(request.headers.get(OUTLET_ID_HEADER, ""))
+        return UUID(value)
     except ValueError:
-        message = f"header {OUTLET_ID_HEADER} must be a UUID"
-        raise InvalidInputError(
-            ErrorCode.VALIDATION_FAILED, message, field=OUTLET_ID_HEADER
-        ) from None
+        message = f"{field} must be a UUID"
+        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message, field=field) from None
 
 
-def authenticate_member(session_id: UUID, outlet_id: UUID) -> tuple[UUID, Member]:
-    """Return the session's device id and its pending or active membership of the outlet."""
+def authenticate_member(session_id: UUID, outlet_id: UUID) -> Member:
+    """Make the session's pending or active membership of the outlet the current member."""
     parameters = {"session_id": session_id, "outlet_id": outlet_id}
     row = db.session.execute(SESSION_MEMBER_QUERY, parameters).one_or_none()
     if row is None:
@@ -79,7 +79,9 @@ def authenticate_member(session_id: UUID, outlet_id: UUID) -> tuple[UUID, Member
     if member is None or member.status is MemberStatus.REMOVED:
         message = f"the user is not a member of outlet_id={outlet_id}"
         raise ForbiddenError(ErrorCode.OUTLET_FORBIDDEN, message)
-    return device_id, member
+    g.device_id = device_id
+    set_current_member(member)
+    return get_current_member()
 
 
 def check_role(member: Member, roles: tuple[Role, ...]) -> None:
@@ -89,6 +91,11 @@ def check_role(member: Member, roles: tuple[Role, ...]) -> None:
     if member.role not in roles:
         message = f"role={member.role} is not one of {', '.join(roles)}"
         raise ForbiddenError(ErrorCode.ROLE_FORBIDDEN, message)
+
+
+def set_current_member(member: Member) -> None:
+    g.member = member
+    g.log_fields = {"outlet_id": str(member.outlet_id), "member_id": str(member.id)}
 
 
 def get_current_member() -> Member:

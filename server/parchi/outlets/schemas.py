@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 from stdnum.in_ import gstin
 
 from parchi.outlets.roles import Role
@@ -123,6 +123,10 @@ class OutletResponse(ApiModel):
     round_total: bool
     is_bill_of_supply: bool
     staff_discount_limit_percent: DecimalString | None
+
+
+class StaffOutletResponse(OutletResponse):
+    join_code: Annotated[None, BeforeValidator(lambda _join_code: None)]
 
 
 class JoinOutletRequest(ApiModel):

@@ -2,6 +2,7 @@ import os
 from contextlib import contextmanager
 from uuid import uuid4
 
+from redis import Redis
 from sqlalchemy import NullPool, create_engine, make_url, text
 
 # Any database on the PostgreSQL server that the tests may create their own databases on.
@@ -25,3 +26,15 @@ def create_temporary_database():
         yield POSTGRES_URL.set(database=database_name).render_as_string(hide_password=False)
     finally:
         execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+@contextmanager
+def create_redis_key_prefix():
+    """Yield an unused key prefix, and delete its keys afterwards."""
+    key_prefix = f"parchi-test-{uuid4().hex}:"
+    try:
+        yield key_prefix
+    finally:
+        with Redis.from_url(REDIS_URL) as redis:
+            for key in redis.scan_iter(f"{key_prefix}*"):
+                redis.delete(key)
