@@ -6,8 +6,8 @@ import type { RasterImage, RasterTextStyle, TextRasterizer } from "./types"
 
 /** Leaves room for the vowel signs and conjuncts above and below a line. */
 const LINE_HEIGHT_MULTIPLIER = 1.6
-/** Its font also supplies ASCII, the danda that the scripts share, and the line metrics. */
-const BASE_SCRIPT = "Devanagari"
+/** Every Noto font includes ASCII. This one serves text without an Indian script, such as "2 x". */
+const FALLBACK_SCRIPT: IndianScript = "Devanagari"
 
 export type SkiaApi = Pick<typeof SkiaModule, "Skia" | "TextAlign" | "ColorType" | "AlphaType">
 
@@ -22,7 +22,7 @@ function drawParagraph(
   width: number,
 ): RasterImage {
   paragraph.layout(width)
-  const height = Math.max(1, Math.ceil(paragraph.getHeight()))
+  const height = Math.ceil(paragraph.getHeight())
   const surface = Skia.Surface.Make(width, height)
   if (!surface) throw new Error(`Cannot create a surface of width=${width} height=${height}`)
   try {
@@ -69,26 +69,17 @@ export function createTextRasterizer(skiaApi: SkiaApi, loadFont: LoadFont): Text
 
   async function buildParagraph(text: string, style: RasterTextStyle) {
     const weight = style.isBold ? "700Bold" : "500Medium"
-    const baseFamily = await loadFontFamily({ script: BASE_SCRIPT, weight })
-    const families = await Promise.all(
-      findIndianScripts(text).map((script) => loadFontFamily({ script, weight })),
+    const scripts = [...findIndianScripts(text), FALLBACK_SCRIPT]
+    const fontFamilies = await Promise.all(
+      scripts.map((script) => loadFontFamily({ script, weight })),
     )
-    // The strut gives every script one baseline, so that adjacent images align.
-    const strutStyle = {
-      strutEnabled: true,
-      forceStrutHeight: true,
-      fontFamilies: [baseFamily],
-      fontSize: style.fontSizeDots,
-      heightMultiplier: LINE_HEIGHT_MULTIPLIER,
-    }
-    return Skia.ParagraphBuilder.Make(
-      { textAlign: alignments[style.alignment], strutStyle },
-      fontProvider,
-    )
+    return Skia.ParagraphBuilder.Make({ textAlign: alignments[style.alignment] }, fontProvider)
       .pushStyle({
         color: Skia.Color("black"),
-        fontFamilies: [...families, baseFamily],
+        fontFamilies,
         fontSize: style.fontSizeDots,
+        heightMultiplier: LINE_HEIGHT_MULTIPLIER,
+        halfLeading: true,
       })
       .addText(text)
       .build()

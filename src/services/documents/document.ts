@@ -1,12 +1,7 @@
 import type { PrintJob } from "@/lib/records"
 
-export const CHARACTER_SCALES = {
-  normal: { width: 1, height: 1 },
-  tall: { width: 1, height: 2 },
-  large: { width: 2, height: 2 },
-}
-
-export type TextSize = keyof typeof CHARACTER_SCALES
+/** `tall` doubles the height of a character, and `large` doubles its height and width. */
+export type TextSize = "normal" | "tall" | "large"
 
 type TextStyle = {
   size?: TextSize

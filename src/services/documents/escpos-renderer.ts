@@ -4,25 +4,30 @@ import type { RasterImage, TextRasterizer } from "@/adapters/types"
 import { INDIAN_SCRIPT_RUN } from "@/lib/indian-scripts"
 import type { ColumnCount } from "@/lib/printers"
 
-import {
-  type Block,
-  CHARACTER_SCALES,
-  type PrintDocument,
-  type RowBlock,
-  type TextBlock,
-} from "./document"
+import type { Block, PrintDocument, RowBlock, TextBlock } from "./document"
 import { rasterizeBlock, rasterizeQr } from "./raster-images"
 import { formatTextLines } from "./text-lines"
 
 export const RASTERIZER_TIMEOUT_MS = 10_000
 /** Moves the last line past the cutter or the tear bar. */
 const FEED_LINE_COUNT = 4
+const CHARACTER_SCALES = {
+  normal: { width: 1, height: 1 },
+  tall: { width: 1, height: 2 },
+  large: { width: 2, height: 2 },
+}
 
 const DLE = 0x10
 /** EOT, ENQ and DC4, which form a real-time command after DLE. */
 const REAL_TIME_COMMAND_BYTES = [0x04, 0x05, 0x14]
 
 type EscPosOptions = { columnCount: ColumnCount; textRasterizer: TextRasterizer }
+
+/** Gives each line of a multi-line text its own block, so that Latin lines stay in text mode. */
+function splitAtLineFeeds(block: Block): Block[] {
+  if (block.type !== "text" || block.prefix?.trim()) return [block]
+  return block.text.split("\n").map((text) => ({ ...block, text }))
+}
 
 /**
  * Returns the image of each block that needs one, and null for the others. A block whose
@@ -76,7 +81,8 @@ export async function renderEscPos(
   options: EscPosOptions,
 ): Promise<Uint8Array> {
   const { columnCount } = options
-  const images = await createImages(document.blocks, options)
+  const blocks = document.blocks.flatMap(splitAtLineFeeds)
+  const images = await createImages(blocks, options)
   const encoder = new ReceiptPrinterEncoder({
     language: "esc-pos",
     columns: columnCount,
@@ -86,7 +92,7 @@ export async function renderEscPos(
     feedBeforeCut: FEED_LINE_COUNT,
   }).initialize()
 
-  document.blocks.forEach((block, index) => {
+  blocks.forEach((block, index) => {
     const image = images[index]
     if (image) encoder.align("center").image(image, image.width, image.height)
     else if (block.type === "divider") encoder.line("-".repeat(columnCount))

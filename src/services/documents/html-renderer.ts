@@ -5,10 +5,10 @@ import { createQrSvgPath } from "@/lib/qr"
 import type { Block, PrintDocument, RowBlock, TextBlock } from "./document"
 
 const STYLESHEET = `
-  @page { margin: 16mm; }
-  body { max-width: 120mm; margin: 0 auto; color: #000; font: 14px/1.5 system-ui, sans-serif; }
+  @page { margin: 14mm; }
+  body { max-width: 120mm; margin: 0 auto; color: #000; font: 13px/1.35 system-ui, sans-serif; }
   p { display: flex; margin: 2px 0; break-inside: avoid; }
-  hr { margin: 10px 0; border: 0; border-top: 1px dashed #777; }
+  hr { margin: 8px 0; border: 0; border-top: 1px dashed #777; }
   svg { display: block; width: 44mm; margin: 0 auto; break-inside: avoid; }
   .prefix { white-space: pre; }
   .text { flex: 1; white-space: pre-line; overflow-wrap: anywhere; }

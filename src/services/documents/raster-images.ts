@@ -2,7 +2,7 @@ import type { RasterImage, RasterTextStyle, TextRasterizer } from "@/adapters/ty
 import { DOTS_PER_COLUMN } from "@/lib/printers"
 import { encodeQr } from "@/lib/qr"
 
-import { CHARACTER_SCALES, type RowBlock, type TextBlock, type TextSize } from "./document"
+import type { RowBlock, TextBlock, TextSize } from "./document"
 import { convertToRasterText, splitParagraphs } from "./printable-text"
 
 const BYTES_PER_PIXEL = 4
@@ -37,7 +37,7 @@ function joinHorizontally(left: RasterImage, right: RasterImage): RasterImage {
 function splitIntoCells(block: TextBlock | RowBlock, lineWidthDots: number): Cell[] {
   const { prefix = "", size = "normal" } = block
   const value = block.type === "row" ? convertToRasterText(block.value) : ""
-  const prefixWidthDots = prefix.length * DOTS_PER_COLUMN * CHARACTER_SCALES[size].width
+  const prefixWidthDots = (prefix.length * FONT_SIZES_DOTS[size]) / 2
   // No digit is wider than two thirds of the font size, so an amount never wraps.
   const valueWidthDots = Math.min(
     Math.ceil((value.length * FONT_SIZES_DOTS[size] * 2) / 3),
