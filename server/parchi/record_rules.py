@@ -6,10 +6,13 @@ from collections.abc import Iterable
 from parchi.error_codes import ErrorCode
 from parchi.errors import InvalidInputError
 
+TYPOGRAPHIC_PUNCTUATION = str.maketrans("‘’“”–—", "''\"\"--")
+
 
 def normalize_name(name: str) -> str:
-    """Return a comparison key that ignores case and Unicode composition."""
-    return unicodedata.normalize("NFC", name).casefold()
+    """Return a comparison key that ignores case, typographic variants and a final period."""
+    text = unicodedata.normalize("NFKC", name).translate(TYPOGRAPHIC_PUNCTUATION)
+    return text.casefold().removesuffix(".")
 
 
 def check_name_unique(name: str, other_names: Iterable[str], *, field: str) -> None:

@@ -7,13 +7,16 @@ from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
 from decimal import Decimal
 
+from apiflask import FileSchema
+from apiflask.scaffold import APIScaffold
+from apiflask.types import ResponsesObjectType
 from flask import Response, stream_with_context
 
 CsvCell = str | int | Decimal | date | None
 
 CSV_MIME_TYPE = "text/csv"
 # The `responses` argument of `blueprint.doc` for a route that returns a CSV file.
-CSV_RESPONSES: dict[int | str, dict[str, object]] = {
+CSV_RESPONSES: ResponsesObjectType = {
     200: {"description": "A CSV file", "content": {CSV_MIME_TYPE: {"schema": {"type": "string"}}}}
 }
 
@@ -22,6 +25,9 @@ BYTE_ORDER_MARK = "\ufeff"
 CHUNK_LENGTH = 64 * 1024
 # Text that only looks escaped matches too, which makes escaping reversible.
 FORMULA_PATTERN = re.compile(r"'*\s*[=+\-@＝＋－＠\t\r]")
+
+# Takes the position of `blueprint.output` on a route that returns a CSV file.
+document_csv_output = APIScaffold().output(FileSchema(), content_type=CSV_MIME_TYPE)
 
 
 def escape_formula(text: str) -> str:

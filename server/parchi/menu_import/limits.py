@@ -1,0 +1,8 @@
+"""Limits of one imported file; docs/menu.md lists them."""
+
+MAX_UPLOAD_BYTES = 2 * 1024 * 1024
+MAX_UNCOMPRESSED_BYTES = 10 * 1024 * 1024
+MAX_ITEM_ROWS = 5000
+MAX_WORKSHEETS = 50
+MAX_COLUMNS = 50
+MAX_TITLE_ROWS = 30
