@@ -1,3 +1,8 @@
+const expoPreset = require("jest-expo/jest-preset")
+
+// any-ascii is published only as an ES module, so Jest must transform it.
+const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!any-ascii/)"
+
 const sharedConfig = {
   roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
   moduleNameMapper: {
@@ -18,6 +23,9 @@ module.exports = {
       displayName: "native",
       preset: "jest-expo",
       testMatch: ["**/*.test.tsx", "<rootDir>/src/adapters/**/*.test.ts"],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("/node_modules/", COMMONJS_DEPENDENCY_PATTERN),
+      ),
       setupFiles: ["react-native-gesture-handler/jestSetup"],
       setupFilesAfterEnv: ["<rootDir>/test/setup/native.js"],
     },
@@ -26,6 +34,7 @@ module.exports = {
       displayName: "node",
       testEnvironment: "node",
       testMatch: ["**/*.test.ts"],
+      transformIgnorePatterns: [COMMONJS_DEPENDENCY_PATTERN],
       testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/adapters/"],
     },
   ],

@@ -2,6 +2,7 @@
 
 import { z } from "zod"
 
+import { isValidGstin } from "@/lib/gstin"
 import {
   MAX_LABEL_LENGTH,
   MAX_NAME_LENGTH,
@@ -22,6 +23,16 @@ export const labelRule = createTextRule(MAX_LABEL_LENGTH).min(1, "Enter a name")
 export const noteRule = createTextRule(MAX_NOTE_LENGTH)
 export const reasonRule = noteRule.min(1, "Give a reason")
 export const paragraphRule = createTextRule(MAX_PARAGRAPH_LENGTH)
+
+/** Accepts a code in any case, with or without spaces and hyphens. */
+export const identifierRule = z
+  .string()
+  .overwrite((text) => text.replace(/[\s-]/g, "").toUpperCase())
+
+export const gstinRule = identifierRule.refine(
+  isValidGstin,
+  "This GSTIN isn't valid. Check all 15 characters.",
+)
 
 /** Returns minor units. */
 export const amountRule = z

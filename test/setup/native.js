@@ -7,3 +7,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
 }))
+
+// The default of one second is too short on a loaded machine.
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 20_000 })

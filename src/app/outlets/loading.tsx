@@ -1,0 +1,1 @@
+export { OutletLoadingScreen as default } from "@/components/account/outlet-loading-screen"
