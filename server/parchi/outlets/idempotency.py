@@ -1,5 +1,4 @@
 import hashlib
-import re
 from uuid import UUID
 
 from flask import Response, request
@@ -9,9 +8,8 @@ from parchi.error_codes import ErrorCode
 from parchi.errors import InvalidInputError
 from parchi.extensions import db
 from parchi.outlets.write_log import WriteLogEntry
+from parchi.request import IDEMPOTENCY_KEY_HEADER
 
-IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
-IDEMPOTENCY_KEY_PATTERN = re.compile(r"[!-~]{1,128}")
 
 STORED_RESPONSE_QUERY = select(
     WriteLogEntry.request_hash, WriteLogEntry.response_status, WriteLogEntry.response_body
@@ -20,14 +18,6 @@ STORED_RESPONSE_QUERY = select(
     WriteLogEntry.user_id == bindparam("user_id"),
     WriteLogEntry.idempotency_key == bindparam("idempotency_key"),
 )
-
-
-def read_idempotency_key() -> str | None:
-    idempotency_key = request.headers.get(IDEMPOTENCY_KEY_HEADER)
-    if idempotency_key is not None and not IDEMPOTENCY_KEY_PATTERN.fullmatch(idempotency_key):
-        message = f"header {IDEMPOTENCY_KEY_HEADER} must have 1 to 128 visible ASCII characters"
-        raise InvalidInputError(ErrorCode.VALIDATION_FAILED, message, field=IDEMPOTENCY_KEY_HEADER)
-    return idempotency_key
 
 
 def hash_request(body: bytes) -> str:

@@ -16,9 +16,10 @@ from parchi.clock import get_current_time
 from parchi.extensions import db
 from parchi.outlets.access import get_current_member
 from parchi.outlets.events import finish_event_collection, start_event_collection
-from parchi.outlets.idempotency import find_stored_response, hash_request, read_idempotency_key
+from parchi.outlets.idempotency import find_stored_response, hash_request
 from parchi.outlets.models import Outlet
 from parchi.outlets.write_log import WriteLogEntry
+from parchi.request import read_idempotency_key
 
 # The payload of a notification is "<outlet id>:<cursor>".
 NOTIFICATION_CHANNEL = "outlet_writes"
