@@ -2,7 +2,7 @@ import compact from "lodash/compact"
 
 import { formatPercent } from "@/lib/formatters"
 import { formatAmount, toMinorUnits } from "@/lib/money"
-import type { Bill, Schemas } from "@/lib/records"
+import type { Bill, Outlet, Schemas } from "@/lib/records"
 
 /** The lines and amounts that a bill and its preview have in common. */
 export type BillAmounts = Schemas["BillPreviewResponse"]
@@ -30,4 +30,11 @@ export function listTotalRows(amounts: BillAmounts, format: BillFormat): TotalRo
     ...taxes.map((tax) => ({ label: formatTaxLabel(tax, amounts, format), amount: tax.amount })),
     toMinorUnits(roundOff) !== 0 && { label: "Round off", amount: roundOff },
   ])
+}
+
+/** Returns the format that a bill generated now would have. */
+export function getPreviewFormat(outlet: Outlet): BillFormat {
+  const { currency, pricesIncludeTax, isBillOfSupply, gstin } = outlet
+  if (isBillOfSupply) return { currency, pricesIncludeTax, documentType: "billOfSupply" }
+  return { currency, pricesIncludeTax, documentType: gstin ? "taxInvoice" : "bill" }
 }

@@ -1,0 +1,86 @@
+import { router, useNavigation } from "expo-router"
+
+import type { BillPreview } from "@/hooks/use-bill-preview"
+import { useDirectWrite } from "@/hooks/use-direct-write"
+import { type CheckoutDraft, paymentFormSchema, toDiscountFields } from "@/lib/checkout-forms"
+import { formatMoney, toDecimalString, toMinorUnits } from "@/lib/money"
+import { formatOrderTitle } from "@/lib/order-title"
+import type { Bill } from "@/lib/records"
+import { useAdapters } from "@/providers/adapters-provider"
+import { useServices } from "@/providers/services-provider"
+import { showToast } from "@/providers/toast"
+import type { OrderView } from "@/store/views"
+
+/** Long enough to count the change out of the drawer. */
+const CHANGE_VISIBILITY_TIME_MS = 15_000
+
+export type Checkout = {
+  order: OrderView
+  bill: Bill | undefined
+  preview: BillPreview
+  draft: CheckoutDraft
+}
+
+export function hasUnsentLines(order: OrderView): boolean {
+  return order.lines.some((line) => line.state === "unsent")
+}
+
+function announceSettlement({ number, header, changeAmount }: Bill): void {
+  const summary = `Bill ${number} settled`
+  const orderTitle = formatOrderTitle(header)
+  const change = toMinorUnits(changeAmount)
+  if (change === 0) return showToast({ type: "success", title: summary, message: orderTitle })
+  showToast({
+    type: "success",
+    title: `Give ${formatMoney(change, header.currency)} change`,
+    message: `${summary} · ${orderTitle}`,
+    visibilityTimeMs: CHANGE_VISIBILITY_TIME_MS,
+  })
+}
+
+/** Sends unsent lines and generates the bill if the order has none, then optionally settles it. */
+export function useCheckoutAction({ order, bill, preview, draft }: Checkout) {
+  const { createUuid } = useAdapters()
+  const { directWrites, orders, printing } = useServices()
+  const navigation = useNavigation()
+
+  async function generateBill(): Promise<Bill> {
+    if (hasUnsentLines(order)) await orders.sendKot(order.id, { includeHeld: true })
+    await orders.waitUntilSynced(order.id)
+    try {
+      return await directWrites.post("/orders/{order_id}/bill", {
+        path: { order_id: order.id },
+        body: {
+          id: createUuid(),
+          expectedTotal: preview.amounts?.total,
+          ...toDiscountFields(draft.discount),
+          discountReason: draft.discount?.reason,
+          ...draft.customer,
+          claimPrint: printing.canClaimPrint(),
+        },
+      })
+    } catch (error) {
+      // A category's tax can change the total without changing the order's version.
+      preview.refetch()
+      throw error
+    }
+  }
+
+  async function settleBill(billId: string): Promise<Bill> {
+    const payments = paymentFormSchema
+      .parse(draft)
+      .payments.map((payment) => ({ ...payment, amount: toDecimalString(payment.amount) }))
+    await orders.waitUntilSynced(order.id)
+    return directWrites.post("/bills/{bill_id}/payments", {
+      path: { bill_id: billId },
+      body: { payments },
+    })
+  }
+
+  return useDirectWrite(async ({ shouldSettle }: { shouldSettle: boolean }) => {
+    const unpaidBill = bill ?? (await generateBill())
+    if (!shouldSettle) return
+    announceSettlement(await settleBill(unpaidBill.id))
+    if (navigation.isFocused()) router.dismissTo("/floor")
+  })
+}
