@@ -54,6 +54,7 @@ const config: ExpoConfig = {
       "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ],
   },
   plugins: [

@@ -5,4 +5,5 @@ export const MAX_LABEL_LENGTH = 24
 export const MAX_NOTE_LENGTH = 200
 export const MAX_PARAGRAPH_LENGTH = 300
 export const MAX_QTY = 999
+export const MAX_PAYMENTS_PER_BILL = 50
 export const MAX_PRICE = "999999.99"
