@@ -288,6 +288,44 @@ def upgrade() -> None:
         op.f("ix_audit_entries_outlet_id_id"), "audit_entries", ["outlet_id", "id"], unique=False
     )
     op.create_table(
+        "cash_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="cashdirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("member_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_cash_movements_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_cash_movements_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["outlet_id"],
+            ["outlets.id"],
+            name=op.f("fk_cash_movements_outlet_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_movements")),
+    )
+    op.create_index(
+        op.f("ix_cash_movements_outlet_id_business_date"),
+        "cash_movements",
+        ["outlet_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
         "categories",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("outlet_id", sa.Uuid(), nullable=False),
@@ -315,6 +353,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
     )
     op.create_index(op.f("ix_categories_outlet_id"), "categories", ["outlet_id"], unique=False)
+    op.create_table(
+        "day_closes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("outlet_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_by", sa.Uuid(), nullable=False),
+        sa.Column("summary", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["closed_by"],
+            ["members.id"],
+            name=op.f("fk_day_closes_closed_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["outlet_id"],
+            ["outlets.id"],
+            name=op.f("fk_day_closes_outlet_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_day_closes")),
+        sa.UniqueConstraint("outlet_id", "number", name=op.f("uq_day_closes_outlet_id_number")),
+    )
     op.create_table(
         "device_presences",
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -673,6 +738,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_menu_items_outlet_id"), "menu_items", ["outlet_id"], unique=False)
     op.create_table(
+        "pending_summary_emails",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("day_close_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["day_close_id"],
+            ["day_closes.id"],
+            name=op.f("fk_pending_summary_emails_day_close_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_summary_emails")),
+    )
+    op.create_table(
         "order_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -883,6 +962,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_order_lines_order_id"), table_name="order_lines")
     op.drop_index(op.f("ix_order_lines_kot_id"), table_name="order_lines")
     op.drop_table("order_lines")
+    op.drop_table("pending_summary_emails")
     op.drop_index(op.f("ix_menu_items_outlet_id"), table_name="menu_items")
     op.drop_table("menu_items")
     op.drop_index(op.f("ix_kots_outlet_id_live_until"), table_name="kots")
@@ -909,8 +989,11 @@ def downgrade() -> None:
     op.drop_table("orders")
     op.drop_index(op.f("ix_device_presences_socket_id"), table_name="device_presences")
     op.drop_table("device_presences")
+    op.drop_table("day_closes")
     op.drop_index(op.f("ix_categories_outlet_id"), table_name="categories")
     op.drop_table("categories")
+    op.drop_index(op.f("ix_cash_movements_outlet_id_business_date"), table_name="cash_movements")
+    op.drop_table("cash_movements")
     op.drop_index(op.f("ix_audit_entries_outlet_id_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_outlet_id_business_date_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
