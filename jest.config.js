@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset")
 
-// any-ascii is published only as an ES module, so Jest must transform it.
-const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!any-ascii/)"
+// Jest must transform any-ascii, which is an ES module, and nativewind, which contains JSX.
+const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!any-ascii/|nativewind/)"
 
 const sharedConfig = {
   roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],

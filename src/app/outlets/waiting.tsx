@@ -13,7 +13,7 @@ export default function WaitingScreen() {
   const withdrawRequest = useDirectWrite(
     async () => {
       await directWrites.delete("/memberships/{member_id}", { path: { member_id: id } })
-      await session.refreshMemberships()
+      await session.selectOutlet(null)
     },
     { errorToastTitle: "Couldn't withdraw your request" },
   )

@@ -37,7 +37,7 @@ export function JoinCodeCard() {
       <View className="rounded-xl bg-secondary py-3">
         <Text
           selectable
-          testID="join-code"
+
           maxFontSizeMultiplier={1.3}
           className="text-center font-bold text-3xl tracking-[6px] text-on-secondary"
         >

@@ -36,7 +36,7 @@ export const SETTINGS_LINK_GROUPS: { title: string; tone: Tone; links: SettingsL
     tone: "brand",
     links: [
       {
-        routeName: "settings/menu",
+        routeName: "settings/menu/index",
         title: "Menu",
         icon: "restaurant-outline",
         selectDescription: (state) =>
