@@ -1,0 +1,72 @@
+"""Decides which business dates a close covers: the chosen date and every open date before it."""
+
+from datetime import date, timedelta
+
+from sqlalchemy import select, union
+
+from parchi.audit.models import AuditEntry
+from parchi.audit.schemas import AuditAction
+from parchi.billing.models import Sale
+from parchi.day_close.models import CashMovement
+from parchi.error_codes import ErrorCode
+from parchi.errors import ConflictError
+from parchi.extensions import db
+from parchi.outlets.models import Outlet
+from parchi.outlets.numbering import get_business_date, get_calendar_business_date
+from parchi.reports.queries import ReportScope
+
+# These change a summary even on a date without sales.
+SUMMARIZED_ACTIONS = (
+    AuditAction.LINE_CANCELLED,
+    AuditAction.BILL_VOIDED,
+    AuditAction.BILL_WRITTEN_OFF,
+    AuditAction.PAYMENT_CORRECTED,
+)
+
+
+def get_first_open_date(outlet: Outlet) -> date:
+    last_closed_date = outlet.last_closed_business_date
+    return date.min if last_closed_date is None else last_closed_date + timedelta(days=1)
+
+
+def find_latest_closable_date(outlet: Outlet) -> date | None:
+    today = get_calendar_business_date(outlet)
+    return today if today >= get_first_open_date(outlet) else None
+
+
+def check_date_open(outlet: Outlet, business_date: date, *, latest_date: date) -> None:
+    if business_date < get_first_open_date(outlet):
+        message = f"business_date={business_date} is already closed"
+        raise ConflictError(ErrorCode.DAY_ALREADY_CLOSED, message)
+    if business_date > latest_date:
+        message = f"business_date={business_date} is after latest_date={latest_date}"
+        raise ConflictError(ErrorCode.DAY_NOT_STARTED, message)
+
+
+def get_closable_period(outlet: Outlet, business_date: date) -> ReportScope:
+    check_date_open(outlet, business_date, latest_date=get_calendar_business_date(outlet))
+    start_date = min(list_active_open_dates(outlet, business_date), default=business_date)
+    return ReportScope(outlet.id, start_date, business_date)
+
+
+def get_default_period(outlet: Outlet) -> ReportScope:
+    """End at the last activity, so that catching up in the morning leaves the new day open."""
+    latest_date = find_latest_closable_date(outlet) or get_business_date(outlet)
+    dates = list_active_open_dates(outlet, latest_date) or [latest_date]
+    return ReportScope(outlet.id, min(dates), max(dates))
+
+
+def list_active_open_dates(outlet: Outlet, end_date: date) -> list[date]:
+    """Return the open dates up to `end_date` that have something to summarize."""
+    activity = union(
+        select(Sale.outlet_id, Sale.business_date),
+        select(CashMovement.outlet_id, CashMovement.business_date),
+        select(AuditEntry.outlet_id, AuditEntry.business_date).where(
+            AuditEntry.action.in_(SUMMARIZED_ACTIONS)
+        ),
+    ).subquery()
+    query = select(activity.c.business_date).where(
+        activity.c.outlet_id == outlet.id,
+        activity.c.business_date.between(get_first_open_date(outlet), end_date),
+    )
+    return list(db.session.scalars(query))

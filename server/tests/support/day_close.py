@@ -1,0 +1,31 @@
+from tests.support.client import create_id, read_success
+
+THURSDAY = "2026-01-08"
+FRIDAY = "2026-01-09"
+SATURDAY = "2026-01-10"
+
+
+def format_ist_time(date, time="13:00"):
+    return f"{date}T{time}:00+05:30"
+
+
+def post_day_close(client, business_date=THURSDAY, **fields):
+    body = {"id": create_id(), "businessDate": business_date}
+    return client.post("/day-closes", body | {"openingCash": "0", "countedCash": "0"} | fields)
+
+
+def close_day(client, business_date=THURSDAY, **fields):
+    return read_success(post_day_close(client, business_date, **fields))
+
+
+def get_preview(client, **query):
+    return read_success(client.get("/day-closes/preview", **query))
+
+
+def post_cash_movement(client, direction, amount, **fields):
+    body = {"id": create_id(), "direction": direction, "amount": amount, "reason": "Milk"}
+    return client.post("/cash-movements", body | fields)
+
+
+def record_cash_movement(client, direction, amount, **fields):
+    return read_success(post_cash_movement(client, direction, amount, **fields))
