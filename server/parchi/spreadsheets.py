@@ -9,16 +9,11 @@ from decimal import Decimal
 
 from apiflask import FileSchema
 from apiflask.scaffold import APIScaffold
-from apiflask.types import ResponsesObjectType
 from flask import Response, stream_with_context
 
 CsvCell = str | int | Decimal | date | None
 
 CSV_MIME_TYPE = "text/csv"
-# The `responses` argument of `blueprint.doc` for a route that returns a CSV file.
-CSV_RESPONSES: ResponsesObjectType = {
-    200: {"description": "A CSV file", "content": {CSV_MIME_TYPE: {"schema": {"type": "string"}}}}
-}
 
 # Without it, Excel reads a UTF-8 file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"

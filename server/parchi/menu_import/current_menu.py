@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from parchi.extensions import db
 from parchi.menu.models import Category, MenuItem
 from parchi.menu.queries import select_menu_items
+from parchi.menu_import.limits import DATABASE_BATCH_SIZE
 from parchi.menu_import.schemas import ItemValues
 from parchi.spreadsheets import CsvCell
 
@@ -23,6 +24,7 @@ def list_current_items() -> list[CurrentItem]:
         .join(Category, Category.id == MenuItem.category_id)
         .add_columns(Category.name)
         .order_by(Category.sort_order, Category.name, MenuItem.name)
+        .execution_options(yield_per=DATABASE_BATCH_SIZE)
     )
     return [
         CurrentItem(item, get_item_values(item, category_name))

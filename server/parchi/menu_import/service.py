@@ -11,13 +11,12 @@ from parchi.menu.models import MenuItem
 from parchi.menu.price_audit import audit_price_change
 from parchi.menu.queries import list_categories
 from parchi.menu.schemas import CreateCategoryRequest
+from parchi.menu_import.limits import DATABASE_BATCH_SIZE
 from parchi.menu_import.parser import MenuFile
 from parchi.menu_import.plan import plan_import
 from parchi.menu_import.schemas import ImportMenuResponse, ItemValues
 from parchi.outlets.access import get_current_member
 from parchi.record_rules import normalize_name
-
-FLUSH_BATCH_SIZE = 100
 
 
 def check_rows_valid(menu_file: MenuFile) -> None:
@@ -33,16 +32,15 @@ def import_menu(menu_file: MenuFile, *, default_is_veg: bool) -> ImportMenuRespo
     category_ids = create_categories(plan.summary.new_categories)
     for index, row in enumerate(plan.summary.additions):
         add_item(row.values, category_ids, default_is_veg=default_is_veg)
-        flush_batch(index)
+        flush_completed_batch(index)
     for index, item in enumerate(plan.changed_items):
         change_item(item, plan.summary.changes[index].values, category_ids)
-        flush_batch(index)
+        flush_completed_batch(index)
     return plan.summary
 
 
-def flush_batch(index: int) -> None:
-    """Wait for PostgreSQL after each batch, so that the worker serves its other requests."""
-    if (index + 1) % FLUSH_BATCH_SIZE == 0:
+def flush_completed_batch(index: int) -> None:
+    if (index + 1) % DATABASE_BATCH_SIZE == 0:
         db.session.flush()
 
 
