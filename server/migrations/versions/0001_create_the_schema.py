@@ -553,6 +553,7 @@ def upgrade() -> None:
         sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("discount_percent", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("discount_reason", sa.Text(), nullable=False),
         sa.Column("taxable_amount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("taxes", postgresql.JSONB(), nullable=False),
         sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),

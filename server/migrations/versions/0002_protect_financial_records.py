@@ -9,6 +9,8 @@ REFUSED_OPERATIONS_BY_TABLE = {
     "bills": "DELETE OR TRUNCATE",
     "payments": "DELETE OR TRUNCATE",
     "audit_entries": "UPDATE OR DELETE OR TRUNCATE",
+    "cash_movements": "UPDATE OR DELETE OR TRUNCATE",
+    "day_closes": "UPDATE OR DELETE OR TRUNCATE",
 }
 
 

@@ -75,6 +75,7 @@ class Bill(PrintableRecord, kw_only=True):
     subtotal: Mapped[Decimal]
     discount: Mapped[Decimal]
     discount_percent: Mapped[Decimal | None]
+    discount_reason: Mapped[str] = mapped_column(default="")
     taxable_amount: Mapped[Decimal]
     taxes: Mapped[list[BillTax]] = mapped_column(JsonDocument(list[BillTax]))
     tax: Mapped[Decimal]

@@ -43,6 +43,8 @@ def generate_bill(order_id: UUID, request: GenerateBillRequest) -> Bill:
         business_date=get_business_date(outlet),
         created_by=get_current_member().id,
         header=create_header(outlet, order, request),
+        discount_reason=request.discount_reason,
+        payments=[],
         **dict(preview),
     )
     create_print_jobs(bill, printers, claim_print=request.claim_print)
