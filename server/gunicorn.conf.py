@@ -1,14 +1,23 @@
 """Gunicorn's settings. The application must not be imported before gevent patches a worker."""
 
-import logging
 import os
 from typing import Any
 
 import gevent
+from gunicorn.glogging import Logger
 from pythonjsonlogger.json import JsonFormatter
 
 SHUTDOWN_POLL_SECONDS = 0.25
 
+
+class JsonLogger(Logger):  # type: ignore[misc]
+    def setup(self, cfg: Any) -> None:
+        super().setup(cfg)
+        for handler in self.error_log.handlers:
+            handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
+
+
+logger_class = JsonLogger
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_connections = 4000
@@ -16,11 +25,6 @@ worker_connections = 4000
 keepalive = 6
 # Instances on one host would otherwise share the default path.
 control_socket_disable = True
-
-
-def on_starting(_arbiter: Any) -> None:
-    for handler in logging.getLogger("gunicorn.error").handlers:
-        handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
 
 
 def post_worker_init(worker: Any) -> None:

@@ -2,6 +2,7 @@ from datetime import timedelta
 from pathlib import Path
 
 from apiflask import APIFlask
+from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from parchi import limits
@@ -65,6 +66,8 @@ def configure_app(app: APIFlask, settings: Settings) -> None:
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS=build_engine_options(settings.database_pool_size),
         MAX_CONTENT_LENGTH=limits.MAX_BODY_BYTES,
+        JWT_SECRET_KEY=Key.from_secret(settings.jwt_secret_key, "HS256"),
+        SIGN_IN_CODE_SECRET=settings.jwt_secret_key,
         # A token stays valid between shifts, until its device session is deleted.
         JWT_ACCESS_TOKEN_EXPIRES=False,
         # A host whose clock is behind must accept a token that another host has just issued.

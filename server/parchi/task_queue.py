@@ -8,7 +8,7 @@ from flask import Flask
 from parchi.config import Settings
 
 # A request that needs Redis must fail quickly while it is unreachable.
-REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 0.8, "socket_timeout": 0.8}
 
 logger = logging.getLogger(__name__)
 

@@ -1,6 +1,7 @@
 """The API's entry point: `gunicorn parchi.wsgi:app`."""
 
 import gevent
+from gunicorn.errors import AppImportError
 from psycopg2.extensions import set_wait_callback
 
 from parchi.app import create_app
@@ -12,5 +13,10 @@ configure_logging()
 # Without a wait callback, each query would block every greenlet of the worker.
 set_wait_callback(wait_for_response)
 
-app = create_app()
+try:
+    app = create_app()
+except SystemExit as error:
+    # Gunicorn restarts a worker that merely exits, but stops after this error.
+    raise AppImportError(str(error)) from None
+
 gevent.spawn(run_listener, app)

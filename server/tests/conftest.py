@@ -1,14 +1,18 @@
 """The suite shares one migrated database. Each test works in an outlet of its own."""
 
+from functools import partial
+
 import flask_migrate
 import pytest
 
 from parchi import create_app
 from parchi.config import Settings
 from parchi.extensions import db
+from tests.support.accounts import UserClient
 from tests.support.database import REDIS_URL, create_redis_key_prefix, create_temporary_database
 from tests.support.factories import OutletFactory
 from tests.support.mail import start_smtp_server
+from tests.support.processes import start_api
 
 
 @pytest.fixture(scope="session")
@@ -42,6 +46,29 @@ def app(settings):
     yield app
     with app.app_context():
         db.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api_process(app, settings):
+    """A second API instance on the same database, under gunicorn."""
+    with start_api(settings) as api_process:
+        yield api_process
+
+
+@pytest.fixture
+def create_user(app, mailbox):
+    return partial(UserClient, app, mailbox)
+
+
+@pytest.fixture
+def user(create_user):
+    return create_user()
+
+
+@pytest.fixture
+def signed_in_user(user):
+    user.sign_in()
+    return user
 
 
 @pytest.fixture

@@ -69,7 +69,7 @@ def lock_stored_code(email: str) -> SignInCode:
 
 
 def add_secret(code: str) -> str:
-    return f"{current_app.config['JWT_SECRET_KEY']}:{code}"
+    return f"{current_app.config['SIGN_IN_CODE_SECRET']}:{code}"
 
 
 def is_valid_code(stored_code: SignInCode, code: str) -> bool:

@@ -2,13 +2,14 @@ from apiflask import APIBlueprint
 from flask import Response
 from pydantic_core import to_json
 
+from parchi.database import begin_consistent_read
 from parchi.outlets.access import require_role
 from parchi.outlets.roles import ALL_ROLES
 from parchi.sync import service
 from parchi.sync.schemas import SyncQuery, SyncResponse
 
 blueprint = APIBlueprint("sync", __name__)
-blueprint.before_request(service.begin_consistent_read)
+blueprint.before_request(begin_consistent_read)
 
 
 @blueprint.get("/sync")

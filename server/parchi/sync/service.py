@@ -44,11 +44,6 @@ EVENT_PAGE_QUERY = (
 )
 
 
-def begin_consistent_read() -> None:
-    """Start a transaction in which the outlet's cursor and its records are from one moment."""
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-
-
 def build_snapshot() -> SnapshotResponse:
     outlet = get_current_outlet()
     member = get_current_member()

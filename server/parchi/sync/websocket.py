@@ -11,6 +11,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from wsproto.utilities import ProtocolError
 
 from parchi.auth.sessions import read_session_id
+from parchi.database import begin_consistent_read
 from parchi.error_codes import ErrorCode
 from parchi.error_handlers import handle_api_error
 from parchi.errors import InvalidInputError
@@ -19,7 +20,6 @@ from parchi.members.presence import record_connection, record_disconnection
 from parchi.outlets.access import authenticate_member, get_current_outlet, parse_outlet_id
 from parchi.sync.delivery import close_revoked_subscribers, deliver_new_writes
 from parchi.sync.registry import get_registry
-from parchi.sync.service import begin_consistent_read
 from parchi.sync.subscriber import CloseCode, Subscriber
 
 PING_INTERVAL_SECONDS = 10

@@ -13,8 +13,12 @@ class Mailbox:
     def __init__(self, port):
         self.port = port
         self.envelopes = []
+        self.remaining_failure_count = 0
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.remaining_failure_count:
+            self.remaining_failure_count -= 1
+            return "451 Temporary failure"
         self.envelopes.append(envelope)
         return "250 OK"
 

@@ -1,0 +1,69 @@
+import pytest
+
+from parchi import limits
+from tests.support.client import build_line, read_error
+
+
+def list_invalid_fields(response):
+    assert response.status_code == 422, response.text
+    return list(response.json["details"]["fields"])
+
+
+def test_oversized_body_is_refused(waiter):
+    response = waiter.post_order(customerName="x" * limits.MAX_BODY_BYTES)
+
+    assert read_error(response) == (413, "body_too_large")
+
+
+def test_oversized_chunked_body_is_refused(api_process, waiter):
+    chunks = iter([b'{"customerName": "', b"x" * limits.MAX_BODY_BYTES, b'"}'])
+
+    response = api_process.request("POST", "/orders", data=chunks, headers=waiter.headers)
+
+    assert response.status_code == 413
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        pytest.param(b"[" * 50_000 + b"]" * 50_000, id="deep nesting"),
+        pytest.param(b'{"baseCursor": NaN}', id="NaN"),
+        pytest.param(b'{"baseCursor": ' + b"9" * 10_000 + b"}", id="huge number"),
+        pytest.param(rb'{"customerName": "\ud800"}', id="unpaired surrogate"),
+        pytest.param(b'{"customerName": "\xff"}', id="invalid UTF-8"),
+        pytest.param(b'{"id":', id="truncated"),
+    ],
+)
+def test_unreadable_json_is_refused(waiter, body):
+    assert list_invalid_fields(waiter.post("/orders", data=body)) == ["body"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("qty", limits.MAX_QTY + 1),
+        ("note", "x" * (limits.MAX_NOTE_LENGTH + 1)),
+        ("note", "no\x00onion"),
+    ],
+    ids=["quantity", "text length", "NUL byte"],
+)
+def test_line_beyond_limit_is_refused(waiter, dosa, field, value):
+    response = waiter.post_order(lines=[build_line(dosa, **{field: value})])
+
+    assert list_invalid_fields(response) == [f"lines.0.{field}"]
+
+
+def test_too_many_lines_are_refused(waiter, dosa):
+    lines = [build_line(dosa) for _ in range(limits.MAX_LINES_PER_ORDER + 1)]
+
+    assert list_invalid_fields(waiter.post_order(lines=lines)) == ["lines"]
+
+
+def test_oversized_page_is_refused(owner):
+    assert list_invalid_fields(owner.get("/bills", limit=limits.MAX_PAGE_SIZE + 1)) == ["limit"]
+
+
+def test_malformed_outlet_header_is_refused(waiter):
+    response = waiter.request("GET", "/sync", headers={"X-Outlet-Id": "1"})
+
+    assert list_invalid_fields(response) == ["X-Outlet-Id"]
