@@ -1,0 +1,65 @@
+import { router } from "expo-router"
+import { useState } from "react"
+import { View } from "react-native"
+
+import { FloorList } from "@/components/floor/floor-list"
+import { SoldOutButton } from "@/components/kitchen/sold-out-button"
+import { Button } from "@/components/ui/button"
+import { FilterChips } from "@/components/ui/filter-chips"
+import { Screen } from "@/components/ui/screen"
+import { useMembership, useOutlet, useOutletStore } from "@/hooks/use-stores"
+import { formatCount } from "@/lib/formatters"
+import { useAdapters } from "@/providers/adapters-provider"
+import { listSections } from "@/store/floor-rows"
+import { selectActiveOrders, selectTableViews, selectTakeawayOrders } from "@/store/selectors"
+
+export function TableFloorScreen() {
+  const { createUuid } = useAdapters()
+  const outlet = useOutlet()
+  const { role } = useMembership()
+  const tables = useOutletStore(selectTableViews)
+  const orders = useOutletStore(selectActiveOrders)
+  const takeaways = useOutletStore(selectTakeawayOrders)
+  const [filterValue, setFilterValue] = useState("tables")
+
+  const defaultFilter = { value: "tables", label: "Tables", tables, orders: takeaways }
+  const filters = [
+    defaultFilter,
+    { value: "orders", label: `Open orders (${orders.length})`, tables: [], orders },
+    ...listSections(tables).map((section) => ({
+      value: `section:${section}`,
+      label: section,
+      tables: tables.filter(({ table }) => table.section === section),
+      orders: [],
+    })),
+  ]
+  const filter = filters.find(({ value }) => value === filterValue) ?? defaultFilter
+  const freeCount = tables.filter(({ state }) => state === "free").length
+
+  return (
+    <Screen
+      title="Floor"
+      subtitle={`${outlet.name} · ${freeCount} of ${formatCount(tables.length, "table")} free`}
+      isScrollable={false}
+      actions={role === "counter" && <SoldOutButton />}
+      floatingAction={
+        <Button
+          isRound
+          icon="add"
+          label="Takeaway"
+          onPress={() => router.push(`/orders/${createUuid()}?type=takeaway`)}
+        />
+      }
+    >
+      <View className="pt-2">
+        <FilterChips
+          label="Show"
+          options={filters}
+          value={filter.value}
+          onChange={setFilterValue}
+        />
+      </View>
+      <FloorList key={filter.value} tables={filter.tables} orders={filter.orders} />
+    </Screen>
+  )
+}

@@ -1,0 +1,88 @@
+import { useState } from "react"
+
+import { TablePicker } from "@/components/floor/table-picker"
+import type { LineSelection } from "@/components/order-transfer/line-selection-sheet"
+import { ConfirmDialog } from "@/components/ui/confirm-dialog"
+import { Notice } from "@/components/ui/notice"
+import { Sheet } from "@/components/ui/sheet"
+import { useBaseCursor } from "@/hooks/use-base-cursor"
+import { useDirectWrite } from "@/hooks/use-direct-write"
+import { useServices } from "@/providers/services-provider"
+import { showToast } from "@/providers/toast"
+import type { OrderView, TableView } from "@/store/views"
+
+type MoveSheetProps = {
+  order: OrderView
+  /** Without it, the whole order moves. */
+  lines?: LineSelection[]
+  onMoved(targetOrderId: string): void
+  onClose(): void
+}
+
+export function MoveSheet({ order, lines, onMoved, onClose }: MoveSheetProps) {
+  const { directWrites, orders } = useServices()
+  const baseCursor = useBaseCursor()
+  const [unconfirmedTarget, setUnconfirmedTarget] = useState<TableView>()
+
+  const move = useDirectWrite(
+    async ({ table, state }: TableView) => {
+      await orders.waitUntilSynced(order.id)
+      const path = { order_id: order.id }
+      const body = { tableId: table.id, allowMerge: state !== "free", baseCursor }
+      return lines
+        ? directWrites.post("/orders/{order_id}/move-lines", { path, body: { ...body, lines } })
+        : directWrites.post("/orders/{order_id}/move", { path, body })
+    },
+    {
+      onSuccess(targetOrder, { table }) {
+        showToast({ type: "success", title: `Moved to ${table.label}` })
+        onMoved(targetOrder.id)
+      },
+    },
+  )
+
+  function listConsequences(target: TableView): string[] {
+    const isMerge = target.state !== "free"
+    const changesThisOrder = isMerge || lines !== undefined
+    const voidsBill =
+      (changesThisOrder && order.status === "billed") || target.orders[0]?.status === "billed"
+    return [
+      isMerge ? `${target.table.label} already has an order. The items join it on one bill.` : [],
+      voidsBill ? "The unpaid bill is voided." : [],
+    ].flat()
+  }
+
+  function selectTable(target: TableView) {
+    if (listConsequences(target).length > 0) setUnconfirmedTarget(target)
+    else move.run(target)
+  }
+
+  return (
+    <>
+      <Sheet
+        title="Move to table"
+        subtitle="Choose an occupied table to merge with its order."
+        footer={move.errorMessage && <Notice message={move.errorMessage} />}
+        onClose={onClose}
+      >
+        <TablePicker
+          // A split part may choose its own table, which joins it to the main order again.
+          excludedTableId={order.parentOrderId === null ? order.tableId : null}
+          isDisabled={move.isDisabled || move.isPending}
+          onSelect={selectTable}
+        />
+      </Sheet>
+      {unconfirmedTarget && (
+        <ConfirmDialog
+          title={`Move to ${unconfirmedTarget.table.label}?`}
+          message={listConsequences(unconfirmedTarget).join(" ")}
+          confirmLabel={unconfirmedTarget.state === "free" ? "Move" : "Merge"}
+          isLoading={move.isPending}
+          errorMessage={move.errorMessage}
+          onConfirm={() => move.run(unconfirmedTarget)}
+          onCancel={() => setUnconfirmedTarget(undefined)}
+        />
+      )}
+    </>
+  )
+}
