@@ -1,5 +1,6 @@
 """The suite shares one migrated database. Each test works in an outlet of its own."""
 
+from contextlib import ExitStack, closing
 from functools import partial
 
 import flask_migrate
@@ -53,6 +54,14 @@ def api_process(app, settings):
     """A second API instance on the same database, under gunicorn."""
     with start_api(settings) as api_process:
         yield api_process
+
+
+@pytest.fixture
+def open_socket(api_process):
+    with ExitStack() as stack:
+        yield lambda client, **options: stack.enter_context(
+            closing(api_process.open_socket(client, **options))
+        )
 
 
 @pytest.fixture

@@ -90,7 +90,7 @@ class ApiProcess(ChildProcess):
         return self.request("POST", path, json=body, headers=client.headers)
 
     def open_socket(self, client, **options):
-        return DeviceSocket(self.port, client.member.outlet_id, client.token, **options)
+        return DeviceSocket(self.port, client, **options)
 
 
 @contextmanager

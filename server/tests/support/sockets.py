@@ -9,10 +9,12 @@ from tests.support.network import LOOPBACK_HOST, TIMEOUT_SECONDS
 class DeviceSocket:
     """A device's connection to /ws."""
 
-    def __init__(self, port, outlet_id, token, **options):
+    def __init__(self, port, client, **options):
+        headers = dict(client.headers)
+        outlet_id = headers.pop("X-Outlet-Id")
         self.connection = create_connection(
             f"ws://{LOOPBACK_HOST}:{port}/ws?outlet={outlet_id}",
-            header={"Authorization": f"Bearer {token}"} if token else {},
+            header=headers,
             socket=socket.create_connection((LOOPBACK_HOST, port), TIMEOUT_SECONDS),
             skip_utf8_validation=True,
             **options,

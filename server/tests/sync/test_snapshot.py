@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.client import create_id, read_success
+from tests.support.billing import settle_bill
+from tests.support.client import read_success
 
 
 def list_snapshot_ids(client, collection):
@@ -34,8 +35,7 @@ def test_snapshot_has_cursor_of_last_write(waiter, bill):
 
 
 def test_snapshot_omits_settled_order(waiter, bill):
-    payment = {"id": create_id(), "mode": "cash", "amount": bill["total"]}
-    read_success(waiter.post(f"/bills/{bill['id']}/payments", {"payments": [payment]}))
+    settle_bill(waiter, bill)
 
     assert list_snapshot_ids(waiter, "orders") == []
 

@@ -8,7 +8,8 @@ from websocket import WebSocketBadStatusException
 from parchi.members.presence import list_offline_devices
 from parchi.sync.registry import MAX_SOCKETS_PER_USER
 from parchi.sync.schemas import ServerMessage
-from tests.support.client import build_line, create_id, read_success
+from tests.support.billing import generate_bill
+from tests.support.client import build_line, read_success
 from tests.support.concurrency import run_concurrently
 from tests.support.network import wait_until
 from tests.sync.writes import store_writes
@@ -76,7 +77,7 @@ def test_role_change_applies_to_open_socket(open_socket, owner, counter, dosa):
     socket = open_socket(counter)
 
     read_success(owner.patch(f"/members/{counter.member.id}", {"role": "kitchen"}))
-    read_success(owner.post(f"/orders/{order['id']}/bill", {"id": create_id()}))
+    generate_bill(owner, order)
 
     assert socket.receive_event_types() == ["member.updated"]
     assert socket.receive_event_types() == ["order.updated"]

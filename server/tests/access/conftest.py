@@ -1,0 +1,8 @@
+import pytest
+
+from tests.access.records import OutletRecords
+
+
+@pytest.fixture
+def records(outlet):
+    return OutletRecords(outlet)
