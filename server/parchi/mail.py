@@ -6,12 +6,13 @@ from typing import Any
 
 from flask import current_app
 from flask_mail import Connection, Message
+from sqlalchemy.exc import OperationalError
 
 SMTP_TIMEOUT_SECONDS = 10
 
-# Options for a task that sends mail. Every SMTP and TLS error is an OSError.
+# Retries a task after an SMTP or TLS error (OSError) or a lost PostgreSQL connection.
 MAIL_RETRY_OPTIONS: dict[str, Any] = {
-    "autoretry_for": (OSError,),
+    "autoretry_for": (OSError, OperationalError),
     "dont_autoretry_for": (smtplib.SMTPRecipientsRefused,),
     "retry_backoff": 2,
     "retry_backoff_max": 60,

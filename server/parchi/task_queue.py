@@ -29,6 +29,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
             "max_retries": 0,
             **REDIS_TIMEOUT_OPTIONS,
         },
+        broker_connection_max_retries=None,
         task_publish_retry=False,
         task_ignore_result=True,
     )

@@ -1,12 +1,15 @@
 import smtplib
 import socket
 import ssl
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 import trustme
 from flask_mail import Message
+from sqlalchemy.exc import OperationalError
 
 from parchi import mail
+from parchi.auth import tasks
 from tests.support.mail import start_smtp_server
 from tests.support.network import LOOPBACK_HOST
 
@@ -69,5 +72,14 @@ def test_unresponsive_server_times_out(send_message, monkeypatch):
 
 def test_sign_in_code_is_sent_after_temporary_smtp_failure(user, mailbox):
     mailbox.remaining_failure_count = 2
+
+    assert user.verify_code(user.receive_code()).status_code == 200
+
+
+def test_sign_in_code_is_sent_after_lost_database_connection(user, monkeypatch):
+    error = OperationalError(None, None, ConnectionResetError())
+    monkeypatch.setattr(
+        tasks, "issue_code", Mock(wraps=tasks.issue_code, side_effect=[error, DEFAULT])
+    )
 
     assert user.verify_code(user.receive_code()).status_code == 200
