@@ -1,0 +1,4 @@
+/** The URLs that the proxy serves and the browser stand-ins call. */
+
+export const PRINTER_RELAY_PATH = "/printer-relay"
+export const SOCKET_TOKEN_PARAMETER = "token"
