@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset")
 
-// Jest must transform any-ascii, which is an ES module, and nativewind, which contains JSX.
-const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!any-ascii/|nativewind/)"
+// Jest must transform these packages, which are published as ES modules or contain JSX.
+const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!(any-ascii|nativewind|p-timeout|p-wait-for)/)"
 
 const sharedConfig = {
   roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],

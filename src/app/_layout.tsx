@@ -2,16 +2,18 @@ import { Stack } from "expo-router"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { Portal } from "react-native-paper"
 
+import { StaffAlerts } from "@/components/navigation/staff-alerts"
 import { ToastHost } from "@/components/ui/toast-host"
 import { useAccessLevel } from "@/hooks/use-access-level"
 import { useServiceToasts } from "@/hooks/use-service-toasts"
-import { listForbiddenRoutes } from "@/lib/route-access"
+import { canOpenRoute, listForbiddenRoutes } from "@/lib/route-access"
 import { ThemeProvider } from "@/providers/theme-provider"
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen"
 
 export default function RootLayout() {
   const accessLevel = useAccessLevel()
+  const isOutletOpen = canOpenRoute(accessLevel, "(tabs)")
   useServiceToasts()
 
   return (
@@ -29,6 +31,7 @@ export default function RootLayout() {
             </Stack.Protected>
           </Stack>
         </Portal.Host>
+        {isOutletOpen && <StaffAlerts />}
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

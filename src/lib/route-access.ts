@@ -30,6 +30,7 @@ export const ROUTE_ACCESS: Record<string, readonly AccessLevel[]> = {
   "orders/[id]/bill": SERVICE_ROLES,
   "bills/[id]": SERVICE_ROLES,
   "day-close": ["owner", "counter"],
+  "day-closes": ["owner", "counter"],
   reports: ["owner"],
   audit: ["owner"],
   "settings/outlet": ["owner"],

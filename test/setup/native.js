@@ -10,3 +10,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 // The default of one second is too short on a loaded machine.
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 20_000 })
+
+// The query cache's five-minute expiry timers must not keep Jest running.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+})
