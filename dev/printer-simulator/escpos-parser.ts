@@ -1,6 +1,11 @@
 /** One bit per dot, row by row, with the most significant bit at the left. A set bit is black. */
 export type Bitmap = { width: number; height: number; bits: Uint8Array }
 
+export function isBlackDot({ width, bits }: Bitmap, x: number, y: number): boolean {
+  const dotIndex = y * width + x
+  return ((bits[dotIndex >> 3] ?? 0) & (0x80 >> (dotIndex % 8))) !== 0
+}
+
 export type PrintStyle = {
   isBold: boolean
   widthScale: number

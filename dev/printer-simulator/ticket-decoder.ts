@@ -1,5 +1,7 @@
 import { type Bitmap, DEFAULT_STYLE, parseCommands, type PrintStyle } from "./escpos-parser"
 
+const BAND_HEIGHT_DOTS = 255
+
 export type PrintedCharacter = PrintStyle & { character: string }
 
 export type PaperRow = Pick<PrintStyle, "alignment"> &
@@ -32,6 +34,21 @@ export function decodeRows(bytes: Uint8Array): PaperRow[] {
   return rows
 }
 
+/** Rejoins the bands into which the encoder splits a tall image. */
+function joinBands(bands: Bitmap[]): Bitmap[] {
+  const images: Bitmap[] = []
+  for (const band of bands) {
+    const previous = images.at(-1)
+    if (previous?.width === band.width && previous.height % BAND_HEIGHT_DOTS === 0) {
+      previous.height += band.height
+      previous.bits = Buffer.concat([previous.bits, band.bits])
+    } else {
+      images.push({ ...band })
+    }
+  }
+  return images
+}
+
 export function decodeTicket(bytes: Uint8Array): TicketContent {
   const rows = decodeRows(bytes)
   return {
@@ -40,6 +57,6 @@ export function decodeTicket(bytes: Uint8Array): TicketContent {
       .map((row) => row.characters.map(({ character }) => character).join(""))
       .map((line) => line.trim())
       .filter((line) => line !== ""),
-    images: rows.filter((row) => row.type === "image").map((row) => row.bitmap),
+    images: joinBands(rows.filter((row) => row.type === "image").map((row) => row.bitmap)),
   }
 }

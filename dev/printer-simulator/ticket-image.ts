@@ -5,8 +5,8 @@ import type { SkCanvas, SkFont, SkPaint } from "@shopify/react-native-skia"
 import type { SkiaApi } from "@/adapters/text-rasterizer"
 import { DOTS_PER_COLUMN } from "@/lib/printers"
 
-import { loadSkiaApi } from "../printing/canvaskit"
-import type { Bitmap } from "./escpos-parser"
+import { loadHeadlessSkia } from "../printing/headless-skia"
+import { type Bitmap, isBlackDot } from "./escpos-parser"
 import { decodeRows, type PaperRow, type PrintedCharacter } from "./ticket-decoder"
 
 const MARGIN_DOTS = 28
@@ -40,11 +40,6 @@ function measureRow(row: PaperRow): { width: number; height: number } {
   }
 }
 
-export function isBlackDot({ width, bits }: Bitmap, x: number, y: number): boolean {
-  const dotIndex = y * width + x
-  return ((bits[dotIndex >> 3] ?? 0) & (0x80 >> (dotIndex % 8))) !== 0
-}
-
 function drawBitmap(canvas: SkCanvas, bitmap: Bitmap, paint: SkPaint) {
   for (let y = 0; y < bitmap.height; y++) {
     for (let x = 0; x < bitmap.width; x++) {
@@ -65,7 +60,7 @@ function drawText(canvas: SkCanvas, characters: PrintedCharacter[], paint: SkPai
 
 /** Draws the ESC/POS `bytes` as they would look on paper, at one pixel per dot. */
 export async function renderTicketPng(bytes: Uint8Array, columnCount: number): Promise<Uint8Array> {
-  const { Skia } = await loadSkiaApi()
+  const { Skia } = await loadHeadlessSkia()
   cachedFonts ??= {
     regular: await loadFont(Skia, "400Regular"),
     bold: await loadFont(Skia, "800ExtraBold"),

@@ -1,13 +1,19 @@
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web"
 import canvasKitBinary from "canvaskit-wasm/bin/full/canvaskit.wasm"
 import { Asset } from "expo-asset"
 
+import type { SkiaApi } from "@/adapters/text-rasterizer"
 import { loadBundledFont } from "@/adapters/ticket-fonts"
 import type { TextRasterizer } from "@/adapters/types"
 
-import { createCanvasKitRasterizer } from "./canvaskit"
+import { createLazyTextRasterizer } from "./lazy-text-rasterizer"
+
+async function loadBrowserSkia(): Promise<SkiaApi> {
+  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitBinary).uri })
+  // The package binds to CanvasKit when it is first imported.
+  return import("@shopify/react-native-skia")
+}
 
 export function createBrowserTextRasterizer(): TextRasterizer {
-  return createCanvasKitRasterizer(loadBundledFont, {
-    locateFile: () => Asset.fromModule(canvasKitBinary).uri,
-  })
+  return createLazyTextRasterizer(loadBrowserSkia, loadBundledFont)
 }

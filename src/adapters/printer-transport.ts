@@ -1,3 +1,4 @@
+import { formatPrinterAddress } from "@/lib/printers"
 import type { PrinterStatus } from "@/lib/records"
 
 import { PrinterConnection } from "./printer-connection"
@@ -73,7 +74,7 @@ export function createPrinterTransport(openTcpConnection: OpenTcpConnection): Pr
     port: number,
     operation: (status: PrinterStatus | null, connection: PrinterConnection) => Promise<Result>,
   ): Promise<Result> {
-    const address = `${host}:${port}`
+    const address = formatPrinterAddress({ host, port })
     const connection = new PrinterConnection(openTcpConnection)
     const deadline = setTimeout(() => connection.close(), CONNECTION_DEADLINE_MS)
     try {

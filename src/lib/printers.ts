@@ -1,6 +1,9 @@
 import type { Printer } from "@/lib/records"
 
 export type ColumnCount = Printer["columnCount"]
+type PrinterAddress = Pick<Printer, "host" | "port">
+
+export const COLUMN_COUNTS = [32, 48, 42] as const
 
 /** The width of a character in the default font of an ESC/POS printer. */
 export const DOTS_PER_COLUMN = 12
@@ -17,3 +20,11 @@ export const PRINTER_ROLE_LABELS: Record<Printer["role"], string> = {
 }
 
 export const DEFAULT_PRINTER_PORT = 9100
+
+export function formatPrinterAddress({ host, port }: PrinterAddress): string {
+  return `${host}:${port}`
+}
+
+export function hasSameAddress(first: PrinterAddress, second: PrinterAddress): boolean {
+  return first.host === second.host && first.port === second.port
+}

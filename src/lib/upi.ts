@@ -3,7 +3,8 @@ type UpiPayment = {
   payeeName: string
   /** A decimal string in rupees, such as "252.00". */
   amount: string
-  billNumber: number
+  /** Null when the payment precedes the bill. */
+  billNumber: number | null
 }
 
 export function createUpiLink({ upiId, payeeName, amount, billNumber }: UpiPayment): string {
@@ -13,7 +14,7 @@ export function createUpiLink({ upiId, payeeName, amount, billNumber }: UpiPayme
     pn: payeeName,
     am: amount,
     cu: "INR",
-    tn: `Bill ${billNumber}`,
+    ...(billNumber !== null && { tn: `Bill ${billNumber}` }),
   }).map(([name, value]) => `${name}=${encodeURIComponent(value).replaceAll("%40", "@")}`)
   return `upi://pay?${query.join("&")}`
 }

@@ -1,18 +1,14 @@
-import { formatDateTime, formatPercent } from "@/lib/formatters"
+import compact from "lodash/compact"
+
+import { listTotalRows } from "@/lib/bill-totals"
+import { formatDateTime } from "@/lib/formatters"
 import { formatAmount, formatMoney, toDecimalString, toMinorUnits } from "@/lib/money"
 import { formatOrderTitle } from "@/lib/order-title"
 import { PAYMENT_MODE_LABELS } from "@/lib/payment-modes"
 import type { Bill, Schemas } from "@/lib/records"
 import { createUpiLink } from "@/lib/upi"
 
-import {
-  type Block,
-  compactBlocks,
-  type CopyFlags,
-  DIVIDER,
-  type PrintDocument,
-  type RowBlock,
-} from "./document"
+import { type Block, type CopyFlags, DIVIDER, type PrintDocument, type RowBlock } from "./document"
 import { createCaption, createHeading, layoutCopyHeadings } from "./headings"
 
 const RESTAURANT_SERVICE_SAC = "996331"
@@ -57,7 +53,7 @@ function layoutDocumentType({ header }: Bill): Block[] {
 }
 
 function layoutSupplier({ header }: Bill): Block[] {
-  return compactBlocks([
+  return compact<Block>([
     createHeading(header.outletName, "large"),
     header.address && createCaption(header.address),
     header.phone && createCaption(`Phone ${header.phone}`),
@@ -72,7 +68,7 @@ function layoutDetails(bill: Bill): Block[] {
   // A takeaway is called out by its token and name, so they are large.
   const isTakeaway = header.tableLabel === null
   const orderTitle = formatOrderTitle(header)
-  return compactBlocks([
+  return compact<Block>([
     isTakeaway && createHeading(orderTitle, "large"),
     isTakeaway && header.customerName && createHeading(header.customerName, "large"),
     {
@@ -82,7 +78,8 @@ function layoutDetails(bill: Bill): Block[] {
       isBold: true,
     },
     { type: "row", label: header.waiterName, value: issuedAt },
-    !isTakeaway && header.customerName && { type: "text", text: `Customer ${header.customerName}` },
+    !isTakeaway &&
+      header.customerName && { type: "row", label: "Customer", value: header.customerName },
     header.customerGstin && { type: "row", label: "Customer GSTIN", value: header.customerGstin },
     header.gstin && { type: "row", label: "SAC", value: RESTAURANT_SERVICE_SAC },
     isTaxInvoice(bill) && { type: "row", label: "Reverse charge", value: "No" },
@@ -93,7 +90,7 @@ function layoutLine(bill: Bill, line: Schemas["BillLine"]): Block[] {
   const prefix = `${line.qty} × `
   const indent = " ".repeat(prefix.length)
   const unitPrice = formatBillAmount(bill, line.unitPrice)
-  return compactBlocks([
+  return compact<Block>([
     { ...createAmountRow(bill, line.name, line.amount), prefix },
     line.optionNames.length > 0 && {
       type: "text",
@@ -104,28 +101,14 @@ function layoutLine(bill: Bill, line: Schemas["BillLine"]): Block[] {
   ])
 }
 
-function layoutTax(bill: Bill, tax: Schemas["BillTax"]): Block {
-  const label = `${tax.name} ${formatPercent(tax.rate)}`
-  const coversWholeBill = tax.taxableAmount === bill.taxableAmount
-  const suffix = coversWholeBill ? "" : ` on ${formatBillAmount(bill, tax.taxableAmount)}`
-  return createAmountRow(bill, label + suffix, tax.amount)
-}
-
 function layoutTotals(bill: Bill): Block[] {
-  const { header, discountPercent } = bill
-  const discountLabel = discountPercent ? `Discount ${formatPercent(discountPercent)}` : "Discount"
-  const isTaxIncluded = header.pricesIncludeTax && bill.taxes.length > 0
-  const total = formatMoney(toMinorUnits(bill.total), header.currency)
-  return compactBlocks([
-    createAmountRow(bill, isTaxIncluded ? "Subtotal (incl. tax)" : "Subtotal", bill.subtotal),
-    isNonZero(bill.discount) && createAmountRow(bill, discountLabel, `-${bill.discount}`),
-    (isTaxInvoice(bill) || isTaxIncluded) &&
-      createAmountRow(bill, "Taxable value", bill.taxableAmount),
-    ...bill.taxes.map((tax) => layoutTax(bill, tax)),
-    isNonZero(bill.roundOff) && createAmountRow(bill, "Round off", bill.roundOff),
+  const rows = listTotalRows(bill, bill.header)
+  const total = formatMoney(toMinorUnits(bill.total), bill.header.currency)
+  return [
+    ...rows.map(({ label, amount }) => createAmountRow(bill, label, amount)),
     DIVIDER,
     { type: "row", label: "Total", value: total, size: "tall", isBold: true },
-  ])
+  ]
 }
 
 function layoutPayments(bill: Bill): Block[] {
@@ -141,7 +124,7 @@ function layoutPayments(bill: Bill): Block[] {
     .reduce((sum, payment) => sum + toMinorUnits(payment.amount), 0)
   const cashReceived = toDecimalString(cashDue + toMinorUnits(bill.changeAmount))
   const hasChange = cashDue > 0 && isNonZero(bill.changeAmount)
-  return compactBlocks([
+  return compact<Block>([
     ...rows,
     hasChange && createAmountRow(bill, "Cash received", cashReceived),
     hasChange && createAmountRow(bill, "Change", bill.changeAmount),
@@ -168,7 +151,7 @@ function layoutUpiQr({ header, status, total, number }: Bill): Block[] {
 
 /** Uses only the bill's own snapshot, so a reprint is unaffected by later changes of settings. */
 export function layoutBill(bill: Bill, copyFlags?: CopyFlags): PrintDocument {
-  const blocks = compactBlocks([
+  const blocks = compact<Block>([
     ...layoutCopyHeadings(copyFlags),
     ...layoutVoidHeading(bill),
     ...layoutDocumentType(bill),

@@ -23,8 +23,3 @@ export type PrintDocument = { title: string; blocks: Block[] }
 export type CopyFlags = Pick<PrintJob, "isReprint" | "mayHavePrinted">
 
 export const DIVIDER: Block = { type: "divider" }
-
-/** Removes the entries that `condition && block` leaves when the condition is falsy. */
-export function compactBlocks(entries: (Block | false | null | undefined | "")[]): Block[] {
-  return entries.filter((entry): entry is Block => Boolean(entry))
-}

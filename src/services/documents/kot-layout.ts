@@ -1,8 +1,10 @@
+import compact from "lodash/compact"
+
 import { formatDateTime } from "@/lib/formatters"
 import { formatOrderTitle } from "@/lib/order-title"
 import type { Kot, KotLine } from "@/lib/records"
 
-import { type Block, compactBlocks, type CopyFlags, DIVIDER, type PrintDocument } from "./document"
+import { type Block, type CopyFlags, DIVIDER, type PrintDocument } from "./document"
 import { createHeading, layoutCopyHeadings } from "./headings"
 
 type PrintableKotLine = Pick<KotLine, "name" | "optionNames" | "qty" | "note">
@@ -17,7 +19,7 @@ export type PrintableKot = Pick<Kot, "shortId" | "kind" | "header" | "createdAt"
 function layoutLine({ name, optionNames, qty, note }: PrintableKotLine): Block[] {
   const prefix = `${qty} × `
   const indent = " ".repeat(prefix.length)
-  return compactBlocks([
+  return compact<Block>([
     { type: "text", prefix, text: name, size: "tall", isBold: true },
     ...optionNames.map((text): Block => ({ type: "text", prefix: `${indent}+ `, text })),
     note && { type: "text", prefix: indent, text: `Note: ${note}`, isBold: true },
@@ -32,7 +34,7 @@ export function layoutKot(
   const { header } = kot
   const title = `KOT ${kot.number ?? "(offline)"}`
   const sentAt = formatDateTime(kot.sentOfflineAt ?? kot.createdAt, utcOffsetMinutes)
-  const blocks = compactBlocks([
+  const blocks = compact<Block>([
     ...layoutCopyHeadings(copyFlags),
     kot.kind === "cancel" && createHeading("CANCEL", "large"),
     createHeading(formatOrderTitle(header), "large"),

@@ -1,4 +1,4 @@
-import { PAPER_LABELS, PRINTER_ROLE_LABELS } from "@/lib/printers"
+import { formatPrinterAddress, PAPER_LABELS, PRINTER_ROLE_LABELS } from "@/lib/printers"
 import type { Printer } from "@/lib/records"
 
 import { DIVIDER, type PrintDocument } from "./document"
@@ -13,7 +13,7 @@ export function layoutTestPrint(printer: TestedPrinter): PrintDocument {
       createHeading("TEST PRINT", "large"),
       createHeading(printer.name, "normal"),
       DIVIDER,
-      { type: "row", label: "Address", value: `${printer.host}:${printer.port}` },
+      { type: "row", label: "Address", value: formatPrinterAddress(printer) },
       { type: "row", label: "Role", value: PRINTER_ROLE_LABELS[printer.role] },
       { type: "row", label: "Paper", value: PAPER_LABELS[printer.columnCount] },
       DIVIDER,
