@@ -1,0 +1,57 @@
+/** Exports the production entry point for both phones and checks what each bundle contains. */
+
+import assert from "node:assert/strict"
+import { readFileSync } from "node:fs"
+import path from "node:path"
+import { before, describe, it } from "node:test"
+
+import { createExpoCommand } from "../expo"
+import { ROOT_DIRECTORY } from "../paths"
+import { runCommand } from "../processes"
+
+const PLATFORMS = ["android", "ios"]
+const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist")
+const HERMES_MAGIC_NUMBER = "c61fbc03c103191f"
+
+function readExportedFile(relativePath: string): Buffer {
+  return readFileSync(path.join(EXPORT_DIRECTORY, relativePath))
+}
+
+function getBundlePath(platform: string): string {
+  return JSON.parse(readExportedFile("metadata.json").toString()).fileMetadata[platform].bundle
+}
+
+function findModulePaths(platform: string, pattern: RegExp): string[] {
+  const sourceMap = JSON.parse(readExportedFile(`${getBundlePath(platform)}.map`).toString())
+  return sourceMap.sources.filter((modulePath: string) => pattern.test(modulePath))
+}
+
+describe("production bundles", () => {
+  before(async () => {
+    const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform])
+    await runCommand(
+      createExpoCommand(["export", "--source-maps", ...platformFlags], {
+        EXPO_PUBLIC_SERVER_URL: "https://parchi.example.com",
+      }),
+    )
+  })
+
+  for (const platform of PLATFORMS) {
+    it(`${platform} is Hermes bytecode`, () => {
+      const header = readExportedFile(getBundlePath(platform)).subarray(0, 8)
+      assert.equal(header.toString("hex"), HERMES_MAGIC_NUMBER)
+    })
+
+    it(`${platform} contains the production entry point`, () => {
+      assert.deepEqual(findModulePaths(platform, /^\/index\.ts$/), ["/index.ts"])
+    })
+
+    it(`${platform} contains no development or test code`, () => {
+      assert.deepEqual(findModulePaths(platform, /^\/(bench|dev|e2e|test)\/|\.test\.tsx?$/), [])
+    })
+
+    it(`${platform} contains no react-native-web`, () => {
+      assert.deepEqual(findModulePaths(platform, /\/react-native-web\//), [])
+    })
+  }
+})
