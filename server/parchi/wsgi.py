@@ -1,5 +1,7 @@
 """The API's entry point: `gunicorn parchi.wsgi:app`."""
 
+import gc
+
 import gevent
 from gunicorn.errors import AppImportError
 from psycopg2.extensions import set_wait_callback
@@ -20,3 +22,5 @@ except SystemExit as error:
     raise AppImportError(str(error)) from None
 
 gevent.spawn(run_listener, app)
+# Start-up objects live as long as the process. Skipping them shortens each collection pause.
+gc.freeze()

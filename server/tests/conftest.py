@@ -52,7 +52,7 @@ def app(settings):
 @pytest.fixture(scope="session")
 def api_process(app, settings):
     """A second API instance on the same database, under gunicorn."""
-    with start_api(settings) as api_process:
+    with start_api(settings, trusted_proxy_count=1) as api_process:
         yield api_process
 
 

@@ -12,7 +12,13 @@ from parchi.errors import GoneError
 from parchi.extensions import db
 from parchi.kots.board import list_live_kots
 from parchi.members.service import list_members
-from parchi.menu.queries import list_categories, list_menu_items, list_option_groups, list_stations
+from parchi.menu.models import MenuItem
+from parchi.menu.queries import (
+    list_categories,
+    list_option_groups,
+    list_stations,
+    select_menu_items,
+)
 from parchi.orders.queries import list_active_orders
 from parchi.outlets.access import get_current_member, get_current_outlet
 from parchi.outlets.models import Outlet
@@ -53,7 +59,7 @@ def build_snapshot() -> SnapshotResponse:
         "stations": list_stations(),
         "categories": list_categories(),
         "option_groups": list_option_groups(),
-        "menu_items": list_menu_items(),
+        "menu_items": list_menu_item_fields(),
         "tables": list_tables(),
         "printers": list_printers(),
         "orders": list_active_orders(),
@@ -61,6 +67,13 @@ def build_snapshot() -> SnapshotResponse:
         "bills": list_live_bills() if member.role in SERVICE_ROLES else [],
     }
     return SnapshotResponse.model_validate(dict(build_position(outlet, outlet.cursor)) | records)
+
+
+def list_menu_item_fields() -> list[dict[str, Any]]:
+    """Items are most of a snapshot, and plain rows take half the time of ORM instances."""
+    query = select_menu_items().with_only_columns(MenuItem.__table__).order_by(MenuItem.name)
+    rows = db.session.connection().execute(query).all()
+    return [row._asdict() | {"record_type": MenuItem.record_type} for row in rows]
 
 
 def build_event_page(since: int, epoch: UUID | None) -> dict[str, Any]:

@@ -4,7 +4,6 @@ import pytest
 
 from parchi import health
 from tests.support.client import read_error
-from tests.support.processes import start_api
 
 
 def get_log_record(api, response):
@@ -33,11 +32,10 @@ def test_only_well_formed_request_id_is_adopted(waiter, request_id, is_adopted):
     assert (response.headers["X-Request-Id"] == request_id) is is_adopted
 
 
-def test_client_address_comes_from_trusted_proxy_only(app, settings):
+def test_client_address_comes_from_trusted_proxy_only(api_process):
     headers = {"X-Forwarded-For": "2001:db8::bad, 2001:db8::1"}
 
-    with start_api(settings, trusted_proxy_count=1) as api:
-        record = get_log_record(api, api.request("GET", "/health", headers=headers))
+    record = get_log_record(api_process, api_process.request("GET", "/health", headers=headers))
 
     assert record["client_ip"] == "2001:db8::1"
 
