@@ -1,0 +1,38 @@
+import { ReportCard } from "@/components/reports/report-card"
+import { REPORT_TEXTS, type ReportName } from "@/components/reports/report-texts"
+import { EmptyState } from "@/components/ui/empty-state"
+import { PagedList } from "@/components/ui/paged-list"
+import { Text } from "@/components/ui/text"
+import { usePagedQuery } from "@/hooks/use-paged-query"
+import type { DateRange } from "@/lib/date-range"
+import { useServices } from "@/providers/services-provider"
+
+type ReportListProps = { name: ReportName; range: DateRange }
+
+export function ReportList({ name, range }: ReportListProps) {
+  const { api } = useServices()
+  const query = usePagedQuery(["report", name, range], (cursor) =>
+    api.get("/reports/{name}", {
+      path: { name },
+      query: { startDate: range.from, endDate: range.to, cursor },
+    }),
+  )
+  const { columns = [], totals = {} } = query.data?.pages[0] ?? {}
+  const { explanation, emptyTitle } = REPORT_TEXTS[name]
+
+  return (
+    <PagedList
+      query={query}
+      header={
+        <>
+          <ReportCard row={totals} columns={columns} isTotal />
+          <Text className="px-1 text-sm text-muted">{explanation}</Text>
+        </>
+      }
+      emptyState={
+        <EmptyState icon="bar-chart-outline" title={emptyTitle} message="Try other dates." />
+      }
+      renderItem={(row) => <ReportCard row={row} columns={columns} />}
+    />
+  )
+}
