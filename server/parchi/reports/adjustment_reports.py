@@ -51,6 +51,7 @@ DISCOUNTS = Report(
         BILL_LABEL,
         create_date_column(Sale.business_date),
         create_text_column("member", "Given by", Member.display_name),
+        create_text_column("reason", "Reason", Bill.discount_reason),
         create_amount_column("subtotal", "Before discount", Sale.subtotal),
         create_amount_column("discount", "Discount", Sale.discount),
     ],

@@ -8,6 +8,8 @@ from parchi.billing.schemas import SalesTotalsResponse
 from parchi.schemas import ApiModel, DecimalString, ListResponse, PageQuery
 from parchi.spreadsheets import CsvCell
 
+TODAY_DEFAULT_DESCRIPTION = "Defaults to today's business date, even if it is closed."
+
 
 class ReportName(StrEnum):
     SALES_BY_DAY = "sales-by-day"
@@ -39,10 +41,14 @@ class ReportPath(ApiModel):
 
 
 class DateRangeQuery(ApiModel):
-    start_date: date | None = Field(default=None, description="Inclusive. Defaults to endDate.")
-    end_date: date | None = Field(
-        default=None, description="Inclusive. Defaults to today's business date, even if closed."
-    )
+    """Both business dates are inclusive."""
+
+    start_date: date | None = Field(default=None, description="Defaults to endDate.")
+    end_date: date | None = Field(default=None, description=TODAY_DEFAULT_DESCRIPTION)
+
+
+class SalesSummaryQuery(ApiModel):
+    business_date: date | None = Field(default=None, description=TODAY_DEFAULT_DESCRIPTION)
 
 
 class ReportQuery(DateRangeQuery, PageQuery):
@@ -74,8 +80,7 @@ class HourlySales(ApiModel):
 
 
 class SalesSummaryResponse(SalesTotalsResponse):
-    start_date: date
-    end_date: date
+    business_date: date
     average_bill: DecimalString
     hourly_sales: list[HourlySales] = Field(
         description="Every hour of the business day from its first sale to its last."

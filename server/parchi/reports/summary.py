@@ -1,4 +1,6 @@
-"""The headline figures of a date range."""
+"""The headline figures of one business date."""
+
+from datetime import date
 
 from sqlalchemy import func
 
@@ -7,6 +9,7 @@ from parchi.billing.models import Sale
 from parchi.extensions import db
 from parchi.money import ZERO, round_money
 from parchi.outlets.access import get_current_outlet
+from parchi.outlets.numbering import get_calendar_business_date
 from parchi.reports.duration_reports import KITCHEN_TIME, TABLE_TURNOVER
 from parchi.reports.queries import ReportScope, get_totals
 from parchi.reports.sales_reports import select_sales
@@ -15,14 +18,16 @@ from parchi.reports.schemas import HourlySales, SalesSummaryResponse
 HOURS_PER_DAY = 24
 
 
-def get_sales_summary(scope: ReportScope) -> SalesSummaryResponse:
+def get_sales_summary(business_date: date | None) -> SalesSummaryResponse:
+    outlet = get_current_outlet()
+    business_date = business_date or get_calendar_business_date(outlet)
+    scope = ReportScope(outlet.id, business_date, business_date)
     totals = get_sales_totals(*scope)
     return SalesSummaryResponse(
         **dict(totals),
-        start_date=scope.start_date,
-        end_date=scope.end_date,
+        business_date=business_date,
         average_bill=round_money(totals.sales / totals.bill_count) if totals.bill_count else ZERO,
-        hourly_sales=list_hourly_sales(scope, get_current_outlet().day_start_hour),
+        hourly_sales=list_hourly_sales(scope, outlet.day_start_hour),
         table_turnover_seconds=get_totals(TABLE_TURNOVER, scope)["average"],
         kitchen_time_seconds=get_totals(KITCHEN_TIME, scope)["average"],
     )

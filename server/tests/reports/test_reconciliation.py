@@ -49,11 +49,11 @@ def get_amounts(report, key, amount_key):
 
 
 def test_summary_equals_day_totals(owner, date):
-    assert get_summary(owner, endDate=date).items() >= get_day_totals(owner, date=date).items()
+    assert get_summary(owner, businessDate=date).items() >= get_day_totals(owner, date=date).items()
 
 
 def test_hourly_sales_sum_to_net_sales(owner, date):
-    hours = get_summary(owner, endDate=date)["hourlySales"]
+    hours = get_summary(owner, businessDate=date)["hourlySales"]
 
     hourly_sum = sum(Decimal(hour["netSales"]) for hour in hours)
     assert str(hourly_sum) == get_day_totals(owner, date=date)["netSales"]

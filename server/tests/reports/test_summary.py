@@ -55,4 +55,4 @@ def test_hours_continue_past_midnight_without_gaps(owner, dosa, time_machine):
 def test_default_date_stays_today_after_close(owner):
     close_day(owner)
 
-    assert get_summary(owner)["endDate"] == THURSDAY
+    assert get_summary(owner)["businessDate"] == THURSDAY
