@@ -27,6 +27,12 @@ def send_with_id(route, records, position, record_id):
     return request.send_request(records.owner)
 
 
+def is_unknown_id_ignored(route, position):
+    """Deleting a missing line, or reporting a missing print job, succeeds and changes nothing."""
+    is_print_result = route.request_line.endswith("/print-results") and position.endswith("printer")
+    return is_print_result or position == "unsent_line"
+
+
 @pytest.mark.parametrize(("route", "position"), ID_POSITIONS, ids=str)
 def test_id_of_other_outlet_gives_no_access(records, other_outlet, route, position):
     other_records = OutletRecords(other_outlet)
@@ -35,9 +41,8 @@ def test_id_of_other_outlet_gives_no_access(records, other_outlet, route, positi
 
     response = send_with_id(route, records, position, foreign_id)
 
-    # The result of a print job that the document does not have is ignored.
-    is_ignored = route.request_line.endswith("/print-results") and position.endswith("printer")
-    assert response.status_code in ([200] if is_ignored else [404, 409, 422]), response.text
+    expected_statuses = [200] if is_unknown_id_ignored(route, position) else [404, 409, 422]
+    assert response.status_code in expected_statuses, response.text
     assert read_live_records(other_records) == expected_records
 
 
