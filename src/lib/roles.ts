@@ -11,8 +11,8 @@ export const ROLE_NAMES: Record<Role, string> = {
 }
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
-  waiter: "Takes orders, sends KOTs and bills tables",
+  waiter: "Takes orders and bills tables",
   kitchen: "Sees KOTs and marks them ready",
-  counter: "Bills orders, sees day totals and closes the day",
-  owner: "Does everything, including menu, staff and voids",
+  counter: "Bills orders and closes the day",
+  owner: "Also manages the menu, staff and voids",
 }

@@ -10,6 +10,7 @@ import { TimeZoneField } from "@/components/settings/time-zone-field"
 import { Card } from "@/components/ui/card"
 import { Screen } from "@/components/ui/screen"
 import { SubmitButton } from "@/components/ui/submit-button"
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard"
 import { useAccessLevel } from "@/hooks/use-access-level"
 import { useAction } from "@/hooks/use-action"
 import { OUTLET_SETUP_DEFAULTS, outletSetupSchema } from "@/lib/outlet-forms"
@@ -61,6 +62,7 @@ export default function OutletSetupScreen() {
           {currency !== OUTLET_SETUP_DEFAULTS.currency && <TimeZoneField />}
         </Card>
       </FormProvider>
+      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
     </Screen>
   )
 }

@@ -26,7 +26,9 @@ export function ResendCodeButton({ email, isDisabled, onSent }: ResendCodeButton
     <Button
       variant="text"
       label={
-        delay.isRunning ? `Resend in ${formatCountdown(delay.remainingSeconds)}` : "Resend code"
+        delay.isRunning && !isDisabled
+          ? `Resend in ${formatCountdown(delay.remainingSeconds)}`
+          : "Resend code"
       }
       isDisabled={isDisabled || delay.isRunning}
       isLoading={resendCode.isPending}

@@ -27,7 +27,7 @@ function describeStaff(state: OutletState): string {
   const members = selectMembers(state)
   const pendingCount = members.filter((member) => member.status === "pending").length
   if (pendingCount > 0) return `${pendingCount} waiting for your approval`
-  return members.length > 1 ? `${members.length} people` : "Invite your team with the join code"
+  return members.length > 1 ? `${members.length} people` : "Invite your team"
 }
 
 export const SETTINGS_LINK_GROUPS: { title: string; tone: Tone; links: SettingsLink[] }[] = [
@@ -80,7 +80,7 @@ export const SETTINGS_LINK_GROUPS: { title: string; tone: Tone; links: SettingsL
         title: "Stations",
         icon: "flame-outline",
         selectDescription: (state) =>
-          describeCount(selectStations(state), "station", "Split KOTs by bar, tandoor and more"),
+          describeCount(selectStations(state), "station", "Separate KOTs for each station"),
       },
     ],
   },

@@ -1,38 +1,18 @@
 import { ScrollView, View } from "react-native"
 
-import { Chip } from "@/components/ui/chip"
-import type { IconName } from "@/components/ui/icon"
-
-export type ChoiceOption<Value> = { value: Value; label: string; icon?: IconName }
-
-type FilterChipsProps<Value> = {
-  /** The accessible name of the group. */
-  label: string
-  options: readonly ChoiceOption<Value>[]
-  value: Value
-  onChange(value: Value): void
-}
+import { RadioChips, type RadioChipsProps } from "@/components/ui/radio-chips"
 
 /** One scrolling row that runs to the screen's edges. Render it outside padded content. */
-export function FilterChips<Value>({ label, options, value, onChange }: FilterChipsProps<Value>) {
+export function FilterChips<Value>(props: RadioChipsProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="px-4"
       >
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
+        <RadioChips {...props} />
       </ScrollView>
     </View>
   )

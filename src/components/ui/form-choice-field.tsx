@@ -1,10 +1,8 @@
 import { type FieldValues, useController } from "react-hook-form"
-import { View } from "react-native"
 
-import { Chip } from "@/components/ui/chip"
 import { FieldFrame } from "@/components/ui/field-frame"
-import type { ChoiceOption } from "@/components/ui/filter-chips"
 import type { FormFieldProps } from "@/components/ui/form-field-props"
+import { type ChoiceOption, RadioChips } from "@/components/ui/radio-chips"
 
 type FormChoiceFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
   label: string
@@ -29,18 +27,7 @@ export function FormChoiceField<Values extends FieldValues, Output>({
       errorMessage={fieldState.error?.message}
       className="gap-0.5"
     >
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === field.value}
-            onPress={() => field.onChange(option.value)}
-          />
-        ))}
-      </View>
+      <RadioChips label={label} options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   )
 }

@@ -1,6 +1,6 @@
 import { useState } from "react"
 import { type FieldValues, useController } from "react-hook-form"
-import { Keyboard, Pressable } from "react-native"
+import { Pressable } from "react-native"
 
 import { FieldFrame } from "@/components/ui/field-frame"
 import type { FormFieldProps } from "@/components/ui/form-field-props"
@@ -29,11 +29,6 @@ export function FormSelectField<Values extends FieldValues, Output>({
   const [isOpen, setIsOpen] = useState(false)
   const selectedLabel = options.find((option) => option.value === field.value)?.label ?? "Choose"
 
-  function openOptions() {
-    Keyboard.dismiss()
-    setIsOpen(true)
-  }
-
   function selectValue(value: unknown) {
     field.onChange(value)
     setIsOpen(false)
@@ -49,7 +44,7 @@ export function FormSelectField<Values extends FieldValues, Output>({
       <Pressable
         role="button"
         aria-label={`${label}: ${selectedLabel}`}
-        onPress={openOptions}
+        onPress={() => setIsOpen(true)}
         className="min-h-[50px] flex-row items-center gap-2 rounded-xl border border-outline bg-card px-4 active:bg-subtle"
       >
         <Text numberOfLines={1} className="flex-1">

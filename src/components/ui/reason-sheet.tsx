@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import type { PropsWithChildren } from "react"
-import { useForm } from "react-hook-form"
+import { useForm, useWatch } from "react-hook-form"
 import { z } from "zod"
 
 import { Button } from "@/components/ui/button"
-import { FormChoiceField } from "@/components/ui/form-choice-field"
 import { FormTextField } from "@/components/ui/form-text-field"
 import { Notice } from "@/components/ui/notice"
+import { RadioChips } from "@/components/ui/radio-chips"
 import { Sheet } from "@/components/ui/sheet"
 import { reasonRule } from "@/lib/form-rules"
 
@@ -38,12 +38,13 @@ export function ReasonSheet({
   onClose,
   children,
 }: ReasonSheetProps) {
-  const { control, handleSubmit, watch } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(reasonFormSchema),
     defaultValues: { reason: "" },
   })
   const submitReason = handleSubmit(({ reason }) => onConfirm(reason))
-  const hasTypedReason = !["", ...suggestions].includes(watch("reason"))
+  const reasonText = useWatch({ control, name: "reason" })
+  const hasTypedReason = !["", ...suggestions].includes(reasonText)
 
   return (
     <Sheet
@@ -66,10 +67,10 @@ export function ReasonSheet({
     >
       {children}
       {suggestions.length > 0 && (
-        <FormChoiceField
-          control={control}
-          name="reason"
-          label="What happened?"
+        <RadioChips
+          label="Suggestions"
+          value={reasonText}
+          onChange={(suggestion) => setValue("reason", suggestion, { shouldValidate: true })}
           options={suggestions.map((value) => ({ value, label: value }))}
         />
       )}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { type PropsWithChildren, type ReactNode, use } from "react"
+import { type PropsWithChildren, type ReactNode, type Ref, use } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -13,12 +13,14 @@ type ScreenProps = PropsWithChildren<ScreenHeaderProps> & {
   floatingAction?: ReactNode
   /** Set to false when the children scroll by themselves. They then get no padding. */
   isScrollable?: boolean
+  scrollViewRef?: Ref<ScrollView>
 }
 
 export function Screen({
   footer,
   floatingAction,
   isScrollable = true,
+  scrollViewRef,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -36,7 +38,11 @@ export function Screen({
         <SyncBanners />
         <View className="flex-1 bg-background">
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+            <ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow"
+            >
               <View
                 className={`w-full max-w-2xl grow gap-4 self-center p-4 ${floatingAction ? "pb-24" : ""}`}
               >

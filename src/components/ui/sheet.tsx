@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useState } from "react"
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native"
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from "react"
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native"
 import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -35,6 +35,8 @@ export function Sheet({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false)
   const requestClose = () => (hasUnsavedChanges ? setIsConfirmingClose(true) : onClose())
   useAndroidBack(requestClose)
+  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
 
   return (
     <>
