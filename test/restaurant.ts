@@ -22,6 +22,9 @@ export const kitchenPrinter = buildPrinter()
 export const SEND_KOT_ROUTE = "POST /orders/{order_id}/kots"
 export const SAVE_LINE_ROUTE = "PUT /orders/{order_id}/lines/{line_id}"
 
+export const UNMARKED_TICKET = expect.not.stringMatching(/POSSIBLE DUPLICATE|REPRINT/)
+export const MARKED_TICKET = expect.stringContaining("POSSIBLE DUPLICATE")
+
 beforeEach(() => void jest.useFakeTimers({ now: Date.parse("2027-01-08T14:00:00Z") }))
 
 /** Runs every request, message and timer that is due within `durationMs`. */
@@ -37,10 +40,13 @@ export async function openRestaurant(waiterConfig: DeviceConfig = {}) {
   const addDevice = (role: Role, config: DeviceConfig = {}) =>
     startDevice(server, { role, ...config, adapters: { printerTransport, ...config.adapters } })
 
+  const waiter = await addDevice("waiter", waiterConfig)
+  await advanceTime()
+
   return {
     server,
     addDevice,
-    waiter: await addDevice("waiter", waiterConfig),
+    waiter,
     getPrinter: printerTransport.getPrinter,
     printer: printerTransport.getPrinter(kitchenPrinter),
     listKots: () => Object.values(server.records.kots),
@@ -81,6 +87,15 @@ export async function sendItem(device: Device, item: MenuItem, choice: OrderChoi
 export async function reconnect(device: Device): Promise<void> {
   await device.goOnline()
   await advanceTime()
+}
+
+export async function switchToMobileData(device: Device): Promise<void> {
+  device.adapters.networkMonitor.setNetworkState({ isOnLocalNetwork: false })
+  await advanceTime()
+}
+
+export function listQueuedWrites(device: Device) {
+  return device.getState().pendingWrites.map((entry) => entry.write)
 }
 
 export function getOrderView(device: Device, orderId: string) {

@@ -5,7 +5,7 @@ import type { ServiceEventEmitter } from "@/services/events"
 import type { ServiceOptions } from "@/services/options"
 import type { ConnectionStore } from "@/store/connection-store"
 import type { OutletStore, SourceState } from "@/store/outlet-store"
-import type { Author } from "@/store/projection/project-orders"
+import type { Author } from "@/store/projection/order-view"
 import type { Membership, SessionStore } from "@/store/session-store"
 
 /** What every service of one device shares. */

@@ -1,3 +1,5 @@
+import noop from "lodash/noop"
+
 import { runOnAbort } from "@/services/abortable"
 import type { OutletContext } from "@/services/context"
 import type { OutletRuntime } from "@/services/outlet-runtime"
@@ -65,8 +67,9 @@ function watchOwnMember(
 ) {
   const unsubscribe = outletStore.subscribe(({ members, outlet }, previous) => {
     const member = members[membership.id]
-    const hasChanged = member !== previous.members[membership.id] || outlet !== previous.outlet
-    if (member && outlet && hasChanged) void session.applyOwnMember(member, outlet.name)
+    if (member === previous.members[membership.id] && outlet === previous.outlet) return
+    if (member && outlet) void session.applyOwnMember(member, outlet.name)
+    else session.actions.refreshMemberships().catch(noop)
   })
   runOnAbort(signal, unsubscribe)
 }

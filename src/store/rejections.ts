@@ -2,7 +2,16 @@ import { createSelector } from "reselect"
 
 import type { ErrorCode } from "@/lib/records"
 import { resolveOrderId, type OutletState, type Views } from "@/store/outlet-store"
-import { isOrderEntry, type QueueEntry } from "@/store/writes"
+import {
+  addsLines,
+  isKotEntry,
+  isOrderEntry,
+  listReachedPrinterIds,
+  listWriteLines,
+  type DraftLine,
+  type KotWrite,
+  type QueueEntry,
+} from "@/store/writes"
 
 /** The server would refuse the order's later writes for the same reason. */
 const ORDER_WIDE_CODES: ErrorCode[] = [
@@ -48,3 +57,13 @@ export const selectRejections = createSelector(
       return { id, code, refusedEntry, entries }
     }),
 )
+
+export function listAddedLines({ entries }: Rejection): DraftLine[] {
+  return entries.flatMap(({ write }) => (addsLines(write) ? listWriteLines(write) : []))
+}
+
+export function hasPrintedTicket({ entries }: Rejection, kind: KotWrite["kind"]): boolean {
+  return entries
+    .filter(isKotEntry)
+    .some(({ write }) => write.kind === kind && listReachedPrinterIds(write.kot).length > 0)
+}

@@ -11,7 +11,7 @@ import type { Route } from "@test/event-server/router"
 const PING_INTERVAL_MS = 10_000
 
 /** An ApiError is returned without running the route. */
-type Fault = "loseRequest" | "loseResponse" | ApiError
+type Fault = "deliver" | "loseRequest" | "loseResponse" | ApiError
 
 export function createNetworkLink(server: EventServer) {
   const { database } = server

@@ -7,6 +7,7 @@ import {
   beginOrderChange,
   checkBaseCursor,
   checkItemsAvailable,
+  checkLineInOrder,
   checkLinesEditable,
   findOrder,
   saveLines,
@@ -114,6 +115,7 @@ export function addKotRoutes(router: Router, database: Database): void {
       const { kotId: id, qty, reason, baseCursor } = request.body
       if (records.kots[id]) return records.kots[id]
       const order = beginOrderChange(database, request.path.order_id!, baseCursor)
+      checkLineInOrder(database, order, request.path.line_id!)
       const line = order.lines.find((other) => other.id === request.path.line_id)
       if (!line?.kotId) throw createApiError(409, "line_not_sent")
       if (line.cancelled) throw createApiError(409, "line_already_cancelled")

@@ -31,21 +31,29 @@ export function beginOrderChange(
   return { ...order, status: "open" }
 }
 
+export function checkLineInOrder({ records }: Database, order: Order, lineId: string): void {
+  const holder = Object.values(records.orders).find(({ lines }) =>
+    lines.some(({ id }) => id === lineId),
+  )
+  if (holder && holder.id !== order.id) {
+    throw createApiError(409, "line_moved", { lineIds: [lineId], orderId: holder.id })
+  }
+}
+
 export function checkLinesEditable(database: Database, order: Order, references: LineReference[]) {
-  const matches = Object.values(database.records.orders).flatMap(({ id: orderId, lines }) =>
+  const matches = Object.values(database.records.orders).flatMap(({ lines }) =>
     lines.flatMap((line) => {
       const reference = references.find(({ id }) => id === line.id)
-      return reference ? { orderId, line, reference } : []
+      return reference ? { line, reference } : []
     }),
   )
   const sentIds = matches.filter(({ line }) => line.kotId !== null).map(({ line }) => line.id)
   if (sentIds.length > 0) throw createApiError(409, "line_already_sent", { lineIds: sentIds })
 
-  for (const { orderId, line, reference } of matches) {
-    const lineIds = [line.id]
-    if (orderId !== order.id) throw createApiError(409, "line_moved", { lineIds, orderId })
+  for (const { line, reference } of matches) {
+    checkLineInOrder(database, order, line.id)
     if ((reference.expectedVersion ?? line.version) !== line.version) {
-      throw createApiError(409, "version_conflict", { lineIds })
+      throw createApiError(409, "version_conflict", { lineIds: [line.id] })
     }
   }
 }

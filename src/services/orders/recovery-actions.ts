@@ -5,12 +5,10 @@ import { layoutKot } from "@/services/documents/kot-layout"
 import { summarizeOrder } from "@/services/orders/order-writer"
 import type { OutletRuntime } from "@/services/outlet-runtime"
 import { toQueuedKotView } from "@/store/projection/project-kots"
-import { selectRejections, type Rejection } from "@/store/rejections"
+import { listAddedLines, selectRejections, type Rejection } from "@/store/rejections"
 import { selectUtcOffsetMinutes } from "@/store/selectors"
 import {
-  addsLines,
   listReachedPrinterIds,
-  listWriteLines,
   mapWriteLines,
   type QueueEntry,
   type Write,
@@ -80,10 +78,6 @@ function getRejection({ outletStore }: OutletRuntime, rejectionId: string): Reje
   const rejection = selectRejections(outletStore.getState()).find(({ id }) => id === rejectionId)
   if (!rejection) throw new ActionError("not_found", `rejectionId=${rejectionId} does not exist`)
   return rejection
-}
-
-function listAddedLines({ entries }: Rejection) {
-  return entries.flatMap(({ write }) => (addsLines(write) ? listWriteLines(write) : []))
 }
 
 function resetEntry({ outletStore }: OutletRuntime, entry: QueueEntry): QueueEntry {

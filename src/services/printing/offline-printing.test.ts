@@ -6,6 +6,7 @@ import {
   advanceTime,
   dosa,
   drinks,
+  MARKED_TICKET,
   openRestaurant,
   reconnect,
   SEND_KOT_ROUTE,
@@ -13,10 +14,8 @@ import {
   sendKot,
   spyOnEvent,
   tea,
+  UNMARKED_TICKET,
 } from "@test/restaurant"
-
-const UNMARKED_TICKET = expect.not.stringMatching(/POSSIBLE DUPLICATE|REPRINT/)
-const MARKED_TICKET = expect.stringContaining("POSSIBLE DUPLICATE")
 
 describe("with the server unreachable", () => {
   test("a KOT prints at once, with its short id and no number", async () => {

@@ -1,33 +1,38 @@
-import mapValues from "lodash/mapValues"
-
-import type { PrintJob, PrintResult } from "@/lib/records"
-import type { SourceState } from "@/store/outlet-store"
+import type { Kot, PrintJob, PrintResult } from "@/lib/records"
+import { resolveOrderId, type OutletState } from "@/store/outlet-store"
+import { collectViews, deriveView } from "@/store/projection/derive-view"
 import type { ById } from "@/store/server-records"
 import type { KotView } from "@/store/views"
 import { listWriteLines, toKotLine, type KotWrite, type WriteOfKind } from "@/store/writes"
 
 const SHORT_ID_LENGTH = 4
 
-export function projectKots(
-  state: SourceState,
-  orderAliases: ById<string>,
-  memberId: string,
-): ById<KotView> {
-  const views: Record<string, KotView> = mapValues(state.kots, (kot) => ({
-    ...kot,
-    isQueued: false,
-  }))
+type CardChange = WriteOfKind<"setKotStatus" | "cancelLine">
+
+/** `base` is the server's record or, until there is one, the write that creates it. */
+type KotSource = { base: Kot | KotWrite; changes: CardChange[] }
+
+export function projectKots(state: OutletState, memberId: string): ById<KotView> {
+  const sources = new Map<string, KotSource>()
+  for (const kot of Object.values(state.kots)) sources.set(kot.id, { base: kot, changes: [] })
   for (const { write } of state.pendingWrites) {
     if (write.kind === "setKotStatus") {
-      const view = views[write.kotId]
-      if (view) views[view.id] = { ...view, status: write.status }
-    } else if ("kot" in write && !(write.kot.id in views)) {
-      const orderId = orderAliases[write.orderId] ?? write.orderId
-      views[write.kot.id] = toQueuedKotView({ ...write, orderId }, memberId)
-      if (write.kind === "cancelLine") strikeCancelledLine(views, write)
+      sources.get(write.kotId)?.changes.push(write)
+    } else if ("kot" in write && !sources.has(write.kot.id)) {
+      sources.set(write.kot.id, { base: write, changes: [] })
+      if (write.kind === "cancelLine") sources.get(write.originalKotId)?.changes.push(write)
     }
   }
-  return views
+
+  const views = [...sources].map(([id, { base, changes }]): [string, KotView] => {
+    const orderId = resolveOrderId(state, base.orderId)
+    const view = deriveView(state.kotViews[id], [base, orderId, ...changes], () => {
+      const card = "kot" in base ? toQueuedKotView(base, memberId) : { ...base, isQueued: false }
+      return changes.reduce(applyCardChange, { ...card, orderId })
+    })
+    return [id, view]
+  })
+  return collectViews(state.kotViews, views)
 }
 
 export function toQueuedKotView(write: KotWrite, memberId: string): KotView {
@@ -69,16 +74,12 @@ function toPrintJob(result: PrintResult, queuedAt: string): PrintJob {
   }
 }
 
-function strikeCancelledLine(
-  views: Record<string, KotView>,
-  { originalKotId, line: cancelledLine }: WriteOfKind<"cancelLine">,
-): void {
-  const view = views[originalKotId]
-  if (!view) return
+function applyCardChange(view: KotView, change: CardChange): KotView {
+  if (change.kind === "setKotStatus") return { ...view, status: change.status }
   const lines = view.lines.map((line) =>
-    line.id === cancelledLine.id
-      ? { ...line, cancelledQty: Math.min(line.qty, line.cancelledQty + cancelledLine.qty) }
+    line.id === change.line.id
+      ? { ...line, cancelledQty: Math.min(line.qty, line.cancelledQty + change.line.qty) }
       : line,
   )
-  views[view.id] = { ...view, lines }
+  return { ...view, lines }
 }

@@ -1,15 +1,24 @@
 import groupBy from "lodash/groupBy"
-import mapValues from "lodash/mapValues"
 import sortBy from "lodash/sortBy"
 import sumBy from "lodash/sumBy"
 
 import type { Table } from "@/lib/records"
+import type { OutletState } from "@/store/outlet-store"
+import { collectViews, deriveView } from "@/store/projection/derive-view"
 import type { ById } from "@/store/server-records"
 import { isOrderActive, type OrderView, type TableView } from "@/store/views"
 
-export function projectTables(tables: ById<Table>, orderViews: ById<OrderView>): ById<TableView> {
-  const ordersByTableId = groupBy(orderViews, (order) => order.tableId)
-  return mapValues(tables, (table) => toTableView(table, ordersByTableId[table.id] ?? []))
+export function projectTables(state: OutletState): ById<TableView> {
+  const ordersByTableId = groupBy(state.orderViews, (order) => order.tableId)
+  const views = Object.values(state.tables).map((table): [string, TableView] => {
+    const orders = ordersByTableId[table.id] ?? []
+    const previousView = state.tableViews[table.id]
+    return [
+      table.id,
+      deriveView(previousView, [table, ...orders], () => toTableView(table, orders)),
+    ]
+  })
+  return collectViews(state.tableViews, views)
 }
 
 function toTableView(table: Table, tableOrders: OrderView[]): TableView {
