@@ -81,6 +81,6 @@ export function useCheckoutAction({ order, bill, preview, draft }: Checkout) {
     const unpaidBill = bill ?? (await generateBill())
     if (!shouldSettle) return
     announceSettlement(await settleBill(unpaidBill.id))
-    if (navigation.isFocused()) router.dismissTo("/floor")
+    if (navigation.isFocused()) router.dismissTo(`/floor?settledBillId=${unpaidBill.id}`)
   })
 }

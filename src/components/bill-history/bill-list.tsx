@@ -11,6 +11,7 @@ import { Notice } from "@/components/ui/notice"
 import { QueryResult } from "@/components/ui/query-result"
 import { Skeleton } from "@/components/ui/skeleton"
 import { type BillFilters, useBillHistory } from "@/hooks/use-bill-history"
+import { toMinorUnits } from "@/lib/money"
 
 type BillListProps = { date: string; canReadTotals: boolean }
 
@@ -18,6 +19,10 @@ export function BillList({ date, canReadTotals }: BillListProps) {
   const [filters, setFilters] = useState<BillFilters>({})
   const { billsQuery, totalsQuery, reload } = useBillHistory(date, filters, canReadTotals)
   const isOutdated = billsQuery.data !== undefined && (billsQuery.isError || totalsQuery.isError)
+  const hasFilters = Boolean(filters.status ?? filters.mode)
+  // A day without bills can still have a refund or a correction from a closed day.
+  const hasPayments = totalsQuery.data?.payments.some(({ amount }) => toMinorUnits(amount) !== 0)
+  const isEmptyDay = billsQuery.data?.length === 0 && !hasFilters && !hasPayments && !isOutdated
 
   function loadNextPage() {
     if (billsQuery.hasNextPage && !billsQuery.isFetching) void billsQuery.fetchNextPage()
@@ -47,20 +52,19 @@ export function BillList({ date, canReadTotals }: BillListProps) {
     </>
   )
 
-  const emptyState =
-    filters.status || filters.mode ? (
-      <EmptyState
-        icon="funnel-outline"
-        title="No bills match"
-        action={{ label: "Clear filters", variant: "outlined", onPress: () => setFilters({}) }}
-      />
-    ) : (
-      <EmptyState
-        icon="receipt-outline"
-        title="No bills on this day"
-        message="To make one, open an order on Floor and tap Bill."
-      />
-    )
+  const emptyState = hasFilters ? (
+    <EmptyState
+      icon="funnel-outline"
+      title="No bills match"
+      action={{ label: "Clear filters", variant: "outlined", onPress: () => setFilters({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-outline"
+      title="No bills on this day"
+      message="To make one, open an order on Floor and tap Bill."
+    />
+  )
 
   return (
     <FlashList
@@ -70,7 +74,7 @@ export function BillList({ date, canReadTotals }: BillListProps) {
       // A new bill appears at the top, where the list would otherwise keep it out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
-      ListHeaderComponent={header}
+      ListHeaderComponent={isEmptyDay ? <View className="h-16" /> : header}
       ListEmptyComponent={
         <View className="px-4">
           <QueryResult query={{ ...billsQuery, refetch: reload }}>{() => emptyState}</QueryResult>

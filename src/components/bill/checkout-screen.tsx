@@ -1,4 +1,6 @@
 import { router } from "expo-router"
+import { useRef } from "react"
+import type { ScrollView } from "react-native"
 
 import { BillDetails } from "@/components/bill/bill-details"
 import { BillMenu } from "@/components/bill/bill-menu"
@@ -30,6 +32,7 @@ export function CheckoutScreen({ order, initialDraft }: CheckoutScreenProps) {
   const tableLabel = useOutletStore((state) => state.tables[order.tableId ?? ""]?.label ?? null)
   const { draft, paymentForm, setDiscount, setCustomer } = useCheckoutDraft(order.id, initialDraft)
   const preview = useBillPreview(order, draft.discount)
+  const scrollViewRef = useRef<ScrollView>(null)
 
   const headerProps = {
     title: bill ? `Bill ${bill.number}` : "Bill",
@@ -61,6 +64,7 @@ export function CheckoutScreen({ order, initialDraft }: CheckoutScreenProps) {
   return (
     <Screen
       {...headerProps}
+      scrollViewRef={scrollViewRef}
       footer={<CheckoutFooter checkout={checkout} total={total} acceptsPayment={acceptsPayment} />}
     >
       {bill ? (
@@ -76,7 +80,12 @@ export function CheckoutScreen({ order, initialDraft }: CheckoutScreenProps) {
         />
       )}
       {acceptsPayment && (
-        <PaymentEditor form={paymentForm} total={total} billNumber={bill?.number ?? null} />
+        <PaymentEditor
+          form={paymentForm}
+          total={total}
+          billNumber={bill?.number ?? null}
+          onRowAdded={() => scrollViewRef.current?.scrollToEnd()}
+        />
       )}
     </Screen>
   )

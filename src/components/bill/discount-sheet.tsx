@@ -11,7 +11,6 @@ import { useOutlet } from "@/hooks/use-stores"
 import { type Discount, discountFormSchema } from "@/lib/checkout-forms"
 import { CURRENCIES } from "@/lib/money"
 
-const BLANK_DISCOUNT: Discount = { unit: "percent", value: "", reason: "" }
 const UNIT_OPTIONS = [
   { value: "percent", label: "Percent" },
   { value: "amount", label: "Amount" },
@@ -31,9 +30,9 @@ export function DiscountSheet({
   onClose,
 }: DiscountSheetProps) {
   const { currency } = useOutlet()
-  const { control, formState, handleSubmit, watch } = useForm({
+  const { control, formState, handleSubmit, watch } = useForm<Discount>({
     resolver: zodResolver(discountFormSchema),
-    defaultValues: discount ?? BLANK_DISCOUNT,
+    defaultValues: discount ?? { unit: "percent", value: "", reason: "" },
   })
   const isPercent = watch("unit") === "percent"
 

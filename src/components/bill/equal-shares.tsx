@@ -18,7 +18,7 @@ export function EqualShares({ total, shareCount, onChange }: EqualSharesProps) {
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
         <Text className="font-semibold">{shares.join(" or ")} each</Text>
-        <Text className="text-sm text-muted">Tap how each guest pays</Text>
+        <Text className="text-sm text-muted">{shareCount} guests pay in turn</Text>
       </View>
       <QuantityStepper
         label="guests"

@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useFieldArray, useWatch } from "react-hook-form"
 import { View } from "react-native"
 
@@ -22,14 +22,17 @@ type PaymentEditorProps = {
   /** Minor units. Null until the server has computed it. */
   total: number | null
   billNumber: number | null
+  /** Called once a new row has been laid out. */
+  onRowAdded(): void
 }
 
-export function PaymentEditor({ form, total, billNumber }: PaymentEditorProps) {
+export function PaymentEditor({ form, total, billNumber, onRowAdded }: PaymentEditorProps) {
   const { createUuid } = useAdapters()
   const { control, setValue } = form
   const { fields, append, remove } = useFieldArray({ control, name: "payments" })
   const [shareCount, payments] = useWatch({ control, name: ["shareCount", "payments"] })
   const [selectedIndex, setSelectedIndex] = useState(fields.length - 1)
+  const hasNewRowRef = useRef(false)
   const activeIndex = Math.min(selectedIndex, fields.length - 1)
   const amounts = payments.map((payment) => parseTypedAmount(payment.amount) ?? 0)
   const getRowAmount = (index: number) => getExactAmount(total ?? 0, shareCount, amounts, index)
@@ -46,10 +49,16 @@ export function PaymentEditor({ form, total, billNumber }: PaymentEditorProps) {
       { shouldFocus: false },
     )
     setSelectedIndex(fields.length)
+    hasNewRowRef.current = true
+  }
+
+  function handleLayout() {
+    if (hasNewRowRef.current) onRowAdded()
+    hasNewRowRef.current = false
   }
 
   return (
-    <Card className="gap-3 pt-1">
+    <Card className="gap-3 pt-1" onLayout={handleLayout}>
       <View className="-mb-3 -mr-3 min-h-14 flex-row items-center justify-between">
         <Text role="heading" className="font-bold text-lg">
           Payment

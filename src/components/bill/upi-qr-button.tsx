@@ -53,7 +53,7 @@ export function UpiQrButton({ amount, billNumber }: UpiQrButtonProps) {
             <QrCode content={link} width={ENLARGED_QR_WIDTH} />
           </View>
           <Text className="text-center text-sm text-muted">
-            Check that the money has arrived before you settle.
+            Settle only after the money has arrived.
           </Text>
         </Sheet>
       )}
