@@ -13,7 +13,7 @@ from parchi.extensions import db, jwt, limiter, mail, migrate
 from parchi.logs import register_request_logging
 from parchi.maintenance.commands import reset_sync
 from parchi.openapi import configure_openapi
-from parchi.request import ApiRequest, StrictJsonProvider
+from parchi.request import ApiRequest, StrictJsonProvider, receive_body
 from parchi.routes import register_blueprints
 from parchi.sync.registry import init_registry
 from parchi.sync.websocket import SOCKET_OPTIONS
@@ -45,6 +45,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     configure_app(app, settings)
     register_request_logging(app)
     register_error_handlers(app)
+    app.before_request(receive_body)
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)

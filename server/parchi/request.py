@@ -37,6 +37,15 @@ class ApiRequest(Request):
         )
 
 
+def receive_body() -> None:
+    """Wait for the body before the first query, so a stalled client holds no connection.
+
+    A file upload is left to its route, which has a higher size limit.
+    """
+    if request.method != "GET" and request.mimetype != "multipart/form-data":
+        request.get_data()
+
+
 def read_idempotency_key() -> str | None:
     idempotency_key = request.headers.get(IDEMPOTENCY_KEY_HEADER)
     if idempotency_key is not None and not IDEMPOTENCY_KEY_PATTERN.fullmatch(idempotency_key):

@@ -7,17 +7,18 @@ import gevent
 from flask import Blueprint, Response, g, request
 from flask_sock import Sock
 from simple_websocket import ConnectionClosed, Server
+from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 from wsproto.utilities import ProtocolError
 
 from parchi.auth.sessions import read_session_id
-from parchi.database import begin_consistent_read
 from parchi.error_codes import ErrorCode
 from parchi.error_handlers import handle_api_error
 from parchi.errors import InvalidInputError
 from parchi.extensions import db
 from parchi.members.presence import record_connection, record_disconnection
-from parchi.outlets.access import authenticate_member, get_current_outlet, parse_outlet_id
+from parchi.outlets.access import authenticate_member, parse_outlet_id
+from parchi.outlets.models import Outlet
 from parchi.sync.delivery import close_revoked_subscribers, deliver_new_writes
 from parchi.sync.registry import get_registry
 from parchi.sync.subscriber import CloseCode, Subscriber
@@ -41,20 +42,21 @@ def subscribe_to_outlet() -> None:
     """Subscribe before the upgrade, so an open socket receives every later write."""
     session_id = read_session_id()
     outlet_id = parse_outlet_id(request.args.get("outlet", ""), field="outlet")
-    begin_consistent_read()
+    # The cursor is read first, so that any later change to the member arrives as an event.
+    cursor = db.session.scalar(select(Outlet.cursor).where(Outlet.id == outlet_id)) or 0
     member = authenticate_member(session_id, outlet_id)
-    subscriber = Subscriber(member, session_id, get_current_outlet().cursor)
-    db.session.close()
-
+    subscriber = Subscriber(member, session_id, cursor)
     get_registry().add_subscriber(subscriber)
     g.subscriber = subscriber
-    with db.engine.begin() as connection:
-        # The listener ignored whatever it was told between the first read and the subscription.
-        close_revoked_subscribers(connection, [subscriber])
-        deliver_new_writes(connection, outlet_id, [subscriber])
-        record_connection(
-            connection, member_id=member.id, session_id=session_id, socket_id=subscriber.id
-        )
+
+    # Catch up on notifications that arrived between those reads and the subscription.
+    connection = db.session.connection()
+    close_revoked_subscribers(connection, [subscriber])
+    deliver_new_writes(connection, outlet_id, [subscriber])
+    record_connection(
+        connection, member_id=member.id, session_id=session_id, socket_id=subscriber.id
+    )
+    db.session.commit()
     # Decline compression, which keeps a zlib context in memory for each socket.
     request.environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
 

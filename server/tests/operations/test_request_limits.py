@@ -1,7 +1,11 @@
+from contextlib import ExitStack, closing
+from http.client import HTTPConnection
+
 import pytest
 
 from parchi import limits
 from tests.support.client import build_line, read_error
+from tests.support.network import LOOPBACK_HOST
 
 
 def list_invalid_fields(response):
@@ -21,6 +25,16 @@ def test_oversized_chunked_body_is_refused(api_process, waiter):
     response = api_process.request("POST", "/orders", data=chunks, headers=waiter.headers)
 
     assert response.status_code == 413
+
+
+def test_stalled_request_bodies_hold_no_database_connections(api_process, settings, waiter):
+    headers = waiter.headers | {"Content-Length": "100"}
+    with ExitStack() as stack:
+        for _ in range(2 * settings.database_pool_size):
+            connection = HTTPConnection(LOOPBACK_HOST, api_process.port)
+            stack.enter_context(closing(connection)).request("POST", "/orders", b"{", headers)
+
+        assert api_process.request("GET", "/health").status_code == 200
 
 
 @pytest.mark.parametrize(
