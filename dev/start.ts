@@ -63,7 +63,7 @@ async function startMetro(apiUrl: string, proxyUrl: string, isOpenToLan: boolean
   const port = await getPort({ port: PREFERRED_PORTS.metro })
   const hostFlag = isOpenToLan ? "--lan" : "--localhost"
   const child = startProcess(
-    createExpoCommand(["start", "--dev-client", hostFlag, "--port", String(port), DEV_DIRECTORY], {
+    createExpoCommand(DEV_DIRECTORY, ["start", "--dev-client", hostFlag, "--port", String(port)], {
       EXPO_PUBLIC_SERVER_URL: apiUrl,
       EXPO_PUBLIC_PROXY_URL: proxyUrl,
     }),

@@ -30,7 +30,7 @@ describe("production bundles", () => {
   before(async () => {
     const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform])
     await runCommand(
-      createExpoCommand(["export", "--source-maps", ...platformFlags], {
+      createExpoCommand(ROOT_DIRECTORY, ["export", "--source-maps", ...platformFlags], {
         EXPO_PUBLIC_SERVER_URL: "https://parchi.example.com",
       }),
     )

@@ -13,7 +13,7 @@ const EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, "dist")
 export default async function serveApp() {
   if (process.env.E2E_APP_URL) return
 
-  await runCommand(createExpoCommand(["export", "--platform", "web", DEV_DIRECTORY]))
+  await runCommand(createExpoCommand(DEV_DIRECTORY, ["export", "--platform", "web"]))
 
   const app = express()
   app.use(express.static(EXPORT_DIRECTORY))
