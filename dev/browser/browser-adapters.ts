@@ -2,8 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { Asset } from "expo-asset"
 import { router } from "expo-router"
 
-import type { Adapters, AppLifecycle, TextRasterizer, TokenStorage } from "@/adapters/types"
+import type { Adapters, AppLifecycle, TokenStorage } from "@/adapters/types"
 
+import { createBrowserTextRasterizer } from "../printing/browser-text-rasterizer"
 import { browserFilePicker, createBrowserFileSharing } from "./file-adapters"
 import { browserNetworkMonitor, proxiedSocketFactory } from "./network-adapters"
 import { getPermissionStatus } from "./permissions"
@@ -39,18 +40,6 @@ async function playNewKotSound() {
   await new Audio(Asset.fromModule(require("@/assets/sounds/new-kot.wav")).uri).play()
 }
 
-/** CanvasKit is large, and only a ticket in an Indian script needs it. */
-function createLazyTextRasterizer(): TextRasterizer {
-  let rasterizer: TextRasterizer | undefined
-  return {
-    async rasterizeText(text, style) {
-      const { createBrowserTextRasterizer } = await import("../printing/browser-text-rasterizer")
-      rasterizer ??= createBrowserTextRasterizer()
-      return rasterizer.rasterizeText(text, style)
-    },
-  }
-}
-
 export function createBrowserAdapters(): Adapters {
   const proxyUrl = getProxyUrl()
   const activity: DeviceActivity = {
@@ -68,7 +57,7 @@ export function createBrowserAdapters(): Adapters {
     createUuid: () => crypto.randomUUID(),
     printerTransport: createRelayedPrinterTransport(proxyUrl),
     printerDiscovery: createRelayedPrinterDiscovery(proxyUrl),
-    textRasterizer: createLazyTextRasterizer(),
+    textRasterizer: createBrowserTextRasterizer(),
     tokenStorage,
     keyValueStorage: AsyncStorage,
     socketFactory: proxiedSocketFactory,
