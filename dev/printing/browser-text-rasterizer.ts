@@ -10,8 +10,10 @@ import { createLazyTextRasterizer } from "./lazy-text-rasterizer"
 
 async function loadBrowserSkia(): Promise<SkiaApi> {
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitBinary).uri })
-  // The package binds to CanvasKit when it is first imported.
-  return import("@shopify/react-native-skia")
+  // The package binds to CanvasKit when it is evaluated. A dynamic import would fail, because
+  // Metro serves no separate bundle for a module outside dev/.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("@shopify/react-native-skia")
 }
 
 export function createBrowserTextRasterizer(): TextRasterizer {

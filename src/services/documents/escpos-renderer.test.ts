@@ -111,6 +111,7 @@ describe("Indian scripts", () => {
   })
 
   test("text is transliterated when the rasterizer fails", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {})
     const textRasterizer = { rasterizeText: () => Promise.reject(new Error("Out of memory")) }
 
     const lines = await printLines(createTextDocument("पनीर टिक्का"), { textRasterizer })

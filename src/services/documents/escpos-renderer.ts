@@ -47,7 +47,10 @@ async function createImages(
     if (block.type === "qr") return rasterizeQr(block.content)
     const text = block.type === "text" ? block.text : block.label + block.value
     if (!INDIAN_SCRIPT_RUN.test(text)) return null
-    const image = rasterizeBlock(block, columnCount, textRasterizer).catch(() => null)
+    const image = rasterizeBlock(block, columnCount, textRasterizer).catch((error: unknown) => {
+      console.warn("Rasterization failed; the line is transliterated instead.", error)
+      return null
+    })
     return Promise.race([image, timeout])
   }
 
