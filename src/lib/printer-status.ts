@@ -11,7 +11,7 @@ export const PRINTER_STATUS_TEXTS: Record<PrinterStatus, StatusText> = {
   unreachable: {
     label: "Not reachable",
     problem: "can't be reached",
-    remedy: "Check that it's switched on and on the same Wi-Fi.",
+    remedy: "Check its power, network and IP address.",
   },
   interrupted: {
     label: "Disconnected",

@@ -1,5 +1,4 @@
 import { useState } from "react"
-import { Linking } from "react-native"
 
 import { SetupSteps } from "@/components/editor/setup-steps"
 import { DiscoveredPrinters } from "@/components/printers/discovered-printers"

@@ -55,7 +55,7 @@ export function PrinterFields({ control }: PrinterFieldsProps) {
           control={control}
           name="stationId"
           label="Station"
-          hint="“Any” covers every station that has no printer of its own"
+          hint="“Any” serves stations without a printer"
           options={stationOptions}
         />
       )}
