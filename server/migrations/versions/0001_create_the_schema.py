@@ -618,6 +618,13 @@ def upgrade() -> None:
         op.f("ix_bills_outlet_id_live_until"), "bills", ["outlet_id", "live_until"], unique=False
     )
     op.create_index(
+        "ix_bills_refunded",
+        "bills",
+        ["outlet_id", "refund_business_date"],
+        unique=False,
+        postgresql_where=sa.text("refund_business_date IS NOT NULL"),
+    )
+    op.create_index(
         "ix_bills_void",
         "bills",
         ["outlet_id", "business_date"],
@@ -972,6 +979,11 @@ def downgrade() -> None:
         "uq_bills_order", table_name="bills", postgresql_where=sa.text("status <> 'void'")
     )
     op.drop_index("ix_bills_void", table_name="bills", postgresql_where=sa.text("status = 'void'"))
+    op.drop_index(
+        "ix_bills_refunded",
+        table_name="bills",
+        postgresql_where=sa.text("refund_business_date IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_bills_outlet_id_live_until"), table_name="bills")
     op.drop_index(op.f("ix_bills_outlet_id_business_date_number"), table_name="bills")
     op.drop_table("bills")

@@ -60,6 +60,12 @@ class Bill(PrintableRecord, kw_only=True):
         Index(
             "ix_bills_void", "outlet_id", "business_date", postgresql_where=text("status = 'void'")
         ),
+        Index(
+            "ix_bills_refunded",
+            "outlet_id",
+            "refund_business_date",
+            postgresql_where=text("refund_business_date IS NOT NULL"),
+        ),
     )
 
     order_id: Mapped[UUID] = mapped_column(create_foreign_key("orders.id"))
