@@ -60,9 +60,13 @@ def list_missing_columns(row: Row) -> list[ImportColumn]:
     return [column for column in REQUIRED_COLUMNS if column not in matches]
 
 
+def count_missing_columns(row: Row) -> int:
+    return len(list_missing_columns(row))
+
+
 def find_header(rows: Iterable[Row]) -> Row:
     """Return the first of the leading rows that lacks the fewest required columns."""
-    return min(islice(rows, MAX_TITLE_ROWS + 1), key=list_missing_columns, default=Row(1, []))
+    return min(islice(rows, MAX_TITLE_ROWS + 1), key=count_missing_columns, default=Row(1, []))
 
 
 def resolve_columns(header: Row) -> dict[ImportColumn, int]:

@@ -16,12 +16,13 @@ from openpyxl.xml.constants import MAX_ROW
 from parchi.error_codes import ErrorCode
 from parchi.errors import ApiError, PayloadTooLargeError
 from parchi.menu_import import limits
-from parchi.menu_import.columns import Row, find_header, list_missing_columns
+from parchi.menu_import.columns import Row, count_missing_columns, find_header
 from parchi.menu_import.errors import ImportFileError
 from parchi.menu_import.schemas import ImportFileCause
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+MAX_MESS_RATIO = 0.5
 CSV_DELIMITERS = ",;\t|"
 
 
@@ -46,7 +47,9 @@ def read_sheets(content: bytes) -> list[Sheet]:
 
 
 def read_csv(content: bytes) -> Sheet:
-    decoded = from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
+    # Matches are scored as prose, so `best()` often reads a UTF-8 "₹" as Windows-1252.
+    matches = from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=MAX_MESS_RATIO)
+    decoded = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     if decoded is None:
         message = "file is neither XLSX nor text in UTF-8, UTF-16 or Windows-1252"
         raise ImportFileError(ImportFileCause.UNREADABLE, message)
@@ -56,7 +59,7 @@ def read_csv(content: bytes) -> Sheet:
         return convert_rows(csv.reader(lines, delimiter=delimiter, skipinitialspace=True))
 
     headers = {delimiter: find_header(read_rows(delimiter)) for delimiter in CSV_DELIMITERS}
-    delimiter, header = min(headers.items(), key=lambda item: len(list_missing_columns(item[1])))
+    delimiter, header = min(headers.items(), key=lambda item: count_missing_columns(item[1]))
     rows = collect_item_rows(header, read_rows(delimiter), limits.MAX_ITEM_ROWS)
     return Sheet(name=None, delimiter=delimiter, header=header, rows=rows)
 
@@ -106,7 +109,7 @@ def format_cell(value: object) -> str:
 
 
 def collect_item_rows(header: Row, rows: Iterable[Row], max_count: int) -> list[Row]:
-    if list_missing_columns(header):
+    if count_missing_columns(header):
         return []
     # A printed or concatenated file repeats its header.
     candidates = (row for row in rows if row.number > header.number and row.cells != header.cells)

@@ -45,6 +45,12 @@ def test_encoding_is_detected(encoding):
     assert parse_items(content) == [("Crème Brûlée", "220.00", "Chef’s Specials")]
 
 
+def test_rupee_sign_in_english_text_is_decoded_as_utf_8():
+    content = build_csv("Butter Chicken,₹130/-,Rice", "Kesar Phirni,120,Mains", DOSA_LINE)
+
+    assert parse_items(content)[0] == ("Butter Chicken", "130.00", "Rice")
+
+
 def test_indian_scripts_are_preserved():
     assert parse_items(build_csv("पनीर टिक्का,₹260,தோசை")) == [("पनीर टिक्का", "260.00", "தோசை")]
 
@@ -107,10 +113,14 @@ def test_unknown_columns_are_listed():
     assert parse_menu_file(content).ignored_columns == {"S.No"}
 
 
-def test_missing_column_is_named():
-    details = get_file_error_details(b"Menu\nName,Price\nDosa,120")
+@pytest.mark.parametrize(
+    ("header", "missing_column"),
+    [("Price,Category", "name"), ("Name,Category", "price"), ("Name,Price", "category")],
+)
+def test_missing_column_is_named(header, missing_column):
+    details = get_file_error_details(build_csv("Dosa,120", header=header))
 
-    assert (details["cause"], details["columns"]) == ("missingColumns", ["category"])
+    assert (details["cause"], details["columns"]) == ("missingColumns", [missing_column])
 
 
 def test_two_price_columns_are_ambiguous():
