@@ -47,7 +47,7 @@ export function formatImportFileError(error: unknown): string | undefined {
   const columns = data.details?.columns.map((column) => `“${column}”`).join(", ")
   switch (data.details?.cause) {
     case "missingColumns":
-      return `No column is headed ${columns}. Add the heading above your items.`
+      return `No column is headed ${columns}. Use an Excel (.xlsx) or CSV file with headings above the items.`
     case "ambiguousColumns":
       return `The columns ${columns} mean the same thing. Keep one of them.`
     case "noItems":

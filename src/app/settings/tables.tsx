@@ -49,7 +49,7 @@ export default function TablesScreen() {
         <EmptyState
           icon="grid-outline"
           title="Add your tables"
-          message="Add them all at once, or one by one. A counter or a food truck needs none."
+          message="Add them all at once, or one by one. Takeaway orders need no table."
         />
       )}
       {editedTable && <TableSheet table={editedTable} onClose={() => setEditedTable(null)} />}

@@ -40,15 +40,11 @@ export function SetupSteps({ className = "" }: SetupStepsProps) {
         {!hasPrinters && (
           <Chip
             icon="print-outline"
-            label="Add a printer"
+            label="Add printer"
             onPress={() => router.push("/settings/printers")}
           />
         )}
-        <Chip
-          icon="arrow-forward"
-          label="Take an order"
-          onPress={() => router.dismissTo("/floor")}
-        />
+        <Chip icon="arrow-forward" label="Take order" onPress={() => router.dismissTo("/floor")} />
       </View>
     </Card>
   )

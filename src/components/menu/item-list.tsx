@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { FilterChips } from "@/components/ui/filter-chips"
 import { SearchField } from "@/components/ui/search-field"
 import { useOutletStore } from "@/hooks/use-stores"
+import { createMenuSearch } from "@/lib/menu-search"
 import type { MenuItem } from "@/lib/records"
 import { selectCategories, selectMenuItems } from "@/store/selectors"
 
@@ -25,13 +26,13 @@ export function ItemList({ categoryId, onSelectCategory, onSelectItem }: ItemLis
   const [searchText, setSearchText] = useState("")
   const query = useDeferredValue(searchText.trim())
 
+  const searchMenu = useMemo(() => createMenuSearch(items), [items])
   const groups = useMemo(() => {
-    const matches = items.filter((item) => item.name.toLowerCase().includes(query.toLowerCase()))
-    const itemsByCategoryId = groupBy(matches, "categoryId")
+    const itemsByCategoryId = groupBy(searchMenu(query), "categoryId")
     return categories
       .filter(({ id }) => query !== "" || categoryId === undefined || id === categoryId)
       .map(({ id, name }) => ({ title: name, items: itemsByCategoryId[id] ?? [] }))
-  }, [categories, items, categoryId, query])
+  }, [categories, searchMenu, categoryId, query])
 
   function selectCategory(selectedId: string | undefined) {
     setSearchText("")

@@ -54,7 +54,7 @@ export default function MenuScreen() {
         <EmptyState
           icon="restaurant-outline"
           title="Add your first item"
-          message="Type your dishes one by one, or bring in the whole menu from Excel or CSV."
+          message="Type your dishes one by one, or import them from Excel or CSV."
           action={{
             label: "Import spreadsheet",
             variant: "secondary",
