@@ -1,6 +1,7 @@
 import { router } from "expo-router"
 import { useState } from "react"
 
+import { SettlementBanner } from "@/components/bill/settlement-banner"
 import { OpenOrdersButton } from "@/components/floor/open-orders-button"
 import { OrderScreen } from "@/components/order/order-screen"
 import { useOutletStore } from "@/hooks/use-stores"
@@ -20,6 +21,7 @@ export function QuickServiceScreen() {
       key={orderId}
       isQuickService
       target={{ orderId, tableId: null }}
+      banner={<SettlementBanner />}
       headerAction={<OpenOrdersButton excludedOrderId={orderId} />}
       onOpenOrder={(otherOrderId) => router.push(`/orders/${otherOrderId}`)}
       onLeave={startNextOrder}

@@ -2,6 +2,7 @@ import { router } from "expo-router"
 import { useState } from "react"
 import { View } from "react-native"
 
+import { SettlementBanner } from "@/components/bill/settlement-banner"
 import { FloorList } from "@/components/floor/floor-list"
 import { SoldOutButton } from "@/components/kitchen/sold-out-button"
 import { Button } from "@/components/ui/button"
@@ -51,6 +52,7 @@ export function TableFloorScreen() {
         />
       }
     >
+      <SettlementBanner />
       <View className="pt-2">
         <FilterChips
           label="Show"

@@ -26,6 +26,7 @@ type OrderScreenProps = {
   /** The order does not exist until its first item is added. */
   target: OrderTarget
   headerAction?: ReactNode
+  banner?: ReactNode
   /** Offers "Next customer", which leaves the order open and calls `onLeave`. */
   isQuickService?: boolean
   onOpenOrder(orderId: string): void
@@ -42,6 +43,7 @@ function formatSubtitle(order: OrderView, serverTime: number, currency: Currency
 export function OrderScreen({
   target,
   headerAction,
+  banner,
   isQuickService = false,
   onOpenOrder,
   onLeave,
@@ -96,6 +98,7 @@ export function OrderScreen({
         </>
       }
     >
+      {banner}
       {order && <OrderPartChips order={order} onOpenOrder={openOrderLines} />}
       {hasLines && isShowingLines ? (
         <OrderLines

@@ -30,7 +30,7 @@ export function OrderSummary({ order, isExpanded, onToggle }: OrderSummaryProps)
       aria-expanded={isExpanded}
       accessibilityHint={isExpanded ? "Shows the menu" : "Shows the order"}
       onPress={onToggle}
-      className="-my-1 min-h-12 flex-row items-center gap-3 active:opacity-70"
+      className="-mt-1 min-h-12 flex-row items-center gap-3 active:opacity-70"
     >
       <View className="flex-1 gap-0.5">
         {(sentCount > 0 || unsentLines.length === 0) && (
