@@ -4,7 +4,7 @@ import type { z } from "zod"
 
 import type { KeyValueStorage } from "@/adapters/types"
 
-/** Increment it when a stored shape changes, and convert the queue's older entries on load. */
+/** Increment it when a stored shape changes, and convert the older values in `parseStoredValue`. */
 const FORMAT_VERSION = 1
 
 export function serializeValue(value: unknown): string {
