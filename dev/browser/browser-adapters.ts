@@ -42,6 +42,7 @@ async function playNewKotSound() {
 
 export function createBrowserAdapters(): Adapters {
   const proxyUrl = getProxyUrl()
+  const textRasterizer = createBrowserTextRasterizer()
   const activity: DeviceActivity = {
     soundCount: 0,
     notifications: [],
@@ -50,6 +51,7 @@ export function createBrowserAdapters(): Adapters {
     wakeLockCount: 0,
   }
   window.deviceActivity = activity
+  window.textRasterizer = textRasterizer
   window.openRoute = router.navigate
 
   return {
@@ -57,7 +59,7 @@ export function createBrowserAdapters(): Adapters {
     createUuid: () => crypto.randomUUID(),
     printerTransport: createRelayedPrinterTransport(proxyUrl),
     printerDiscovery: createRelayedPrinterDiscovery(proxyUrl),
-    textRasterizer: createBrowserTextRasterizer(),
+    textRasterizer,
     tokenStorage,
     keyValueStorage: AsyncStorage,
     socketFactory: proxiedSocketFactory,
