@@ -112,14 +112,15 @@ async function runUntilMetroExits() {
       onLogLine: verbose ? console.log : undefined,
     }),
   )
-  console.log("Preparing the demo outlet…")
+  console.log("Preparing the demo outlet, which can take a minute the first time…")
   await seedDemoOutlet(backend)
 
   const pagesUrl = await startStandInPages(backend)
   const proxyUrl = await startBrowserProxy(backend)
   const metro = await startMetro(backend.apiUrl, proxyUrl, lan)
   printSummary(backend.apiUrl, pagesUrl, metro.port)
-  await once(metro.child, "exit")
+  const [exitCode] = await once(metro.child, "exit")
+  process.exitCode = exitCode
 }
 
 async function main() {
