@@ -1,7 +1,10 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 
 export type ConnectionState = {
-  /** `online`: the socket is open and the device has caught up. `connecting`: the first attempt. */
+  /**
+   * `online`: the socket is open and the device has caught up.
+   * `connecting`: the first attempt after starting or after joining a local network.
+   */
   status: "connecting" | "online" | "offline"
   /** The write queue's last request got no definite answer, whatever the socket's state. */
   isQueueStalled: boolean

@@ -9,9 +9,10 @@ import type { EventServer, IncomingRequest } from "@test/event-server"
 import type { Route } from "@test/event-server/router"
 
 const PING_INTERVAL_MS = 10_000
+const RESPONSE_DELAY_MS = 5_000
 
 /** An ApiError is returned without running the route. */
-type Fault = "deliver" | "loseRequest" | "loseResponse" | ApiError
+type Fault = "deliver" | "delayResponse" | "loseRequest" | "loseResponse" | ApiError
 
 export function createNetworkLink(server: EventServer) {
   const { database } = server
@@ -27,6 +28,8 @@ export function createNetworkLink(server: EventServer) {
     if (fault === "loseRequest") throw new AxiosError("timeout exceeded")
     const response = await server.answerRequest(request)
     if (fault === "loseResponse") throw new AxiosError("timeout exceeded")
+    if (fault === "delayResponse")
+      await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS))
     return response
   }
 

@@ -9,6 +9,8 @@ export function createFakeKeyValueStorage() {
     writtenKeys: [] as string[],
     /** A write fails if it takes the total length of the values past this. */
     maxLength: Infinity,
+    /** Called before and after each key is written or removed. */
+    onWriteBoundary: () => {},
 
     getLength: () => [...values.values()].join("").length,
     getAllKeys: async () => [...values.keys()],
@@ -24,13 +26,19 @@ export function createFakeKeyValueStorage() {
         if (storage.maxLength < Infinity && storage.getLength() + addedLength > storage.maxLength) {
           throw new Error(`key=${key} exceeds maxLength=${storage.maxLength}`)
         }
+        storage.onWriteBoundary()
         values.set(key, value)
         storage.writtenKeys.push(key)
+        storage.onWriteBoundary()
       }
     },
 
     async multiRemove(keys: readonly string[]): Promise<void> {
-      for (const key of keys) values.delete(key)
+      for (const key of keys) {
+        storage.onWriteBoundary()
+        values.delete(key)
+        storage.onWriteBoundary()
+      }
     },
   }
   return storage satisfies KeyValueStorage

@@ -13,6 +13,7 @@ import {
   sendItem,
   sendKot,
   spyOnEvent,
+  switchToMobileData,
   tea,
   UNMARKED_TICKET,
 } from "@test/restaurant"
@@ -82,7 +83,7 @@ describe("with the server unreachable", () => {
   test("a device off the local network prints once it joins it", async () => {
     const { waiter, printer } = await openRestaurant()
     await waiter.goOffline()
-    waiter.adapters.networkMonitor.setNetworkState({ isOnLocalNetwork: false })
+    await switchToMobileData(waiter)
     await sendItem(waiter, tea)
     expect(printer.tickets).toEqual([])
 
@@ -163,6 +164,19 @@ describe("with the server unreachable", () => {
 
     expect(printer.tickets).toEqual([MARKED_TICKET])
   })
+})
+
+test("a KOT that was sent out of Wi-Fi range prints with its number on rejoining", async () => {
+  const { waiter, printer } = await openRestaurant()
+  await switchToMobileData(waiter)
+  await waiter.goOffline()
+  await sendItem(waiter, tea)
+
+  waiter.link.isConnected = true
+  waiter.adapters.networkMonitor.setNetworkState({ isOnLocalNetwork: true })
+  await advanceTime()
+
+  expect(printer.tickets).toEqual([expect.stringContaining("KOT 1")])
 })
 
 describe("after a force-quit", () => {

@@ -22,7 +22,9 @@ type KotEntry = QueueEntry<KotWrite>
 
 export function startOfflinePrinting(runtime: OutletRuntime): void {
   const { clock, connectionStore, events, options, outletStore, queue, signal, spooler } = runtime
+  const spooledKeys = new Set<string>()
   const cooldowns = createCooldowns(options.now)
+  const getAttemptKey = (kotId: string, printer: Printer) => `${kotId}:${printer.id}`
 
   function isOfflinePrintingNeeded(): boolean {
     const state = connectionStore.getState()
@@ -53,6 +55,7 @@ export function startOfflinePrinting(runtime: OutletRuntime): void {
       return
     }
     const delivery = await printQueuedKot(runtime, entry, printer, handle)
+    cooldowns.startCooldown(getAttemptKey(kotId, printer), options.printRetryIntervalMs)
     if (delivery && delivery.outcome !== "printed" && !previousResult) {
       emitFailure(delivery.printerStatus)
     }
@@ -63,12 +66,12 @@ export function startOfflinePrinting(runtime: OutletRuntime): void {
     const { pendingWrites, printers } = outletStore.getState()
     for (const { kot } of pendingWrites.filter(isKotEntry).map((entry) => entry.write)) {
       for (const printer of listStationPrinters(printers, kot.stationId)) {
-        const key = `${kot.id}:${printer.id}`
-        if (!isAttemptDue(kot, printer) || cooldowns.isActive(key)) continue
-        cooldowns.startCooldown(key, Infinity)
+        const key = getAttemptKey(kot.id, printer)
+        if (spooledKeys.has(key) || cooldowns.isActive(key) || !isAttemptDue(kot, printer)) continue
+        spooledKeys.add(key)
         void spooler
           .enqueueTask(printer, (handle) => attemptPrint(kot.id, printer, handle))
-          .finally(() => cooldowns.startCooldown(key, options.printRetryIntervalMs))
+          .finally(() => spooledKeys.delete(key))
       }
     }
   }

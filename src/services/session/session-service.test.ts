@@ -80,6 +80,20 @@ describe("membership", () => {
     expect(getStage(device)).toBe("pending")
   })
 
+  test("a slow list of memberships does not undo a later join", async () => {
+    const server = createEventServer()
+    const device = await createDevice(server)
+    await signIn(device)
+    device.link.failNextRequests("GET /memberships", "delayResponse")
+    void device.services.session.refreshMemberships()
+    await advanceTime()
+
+    await device.services.session.joinOutlet({ code: "SPICE7" })
+    await advanceTime(10_000)
+
+    expect(getStage(device)).toBe("pending")
+  })
+
   test("approval opens the outlet", async () => {
     const server = createEventServer()
     const device = await startDevice(server, { status: "pending" })

@@ -16,6 +16,8 @@ export function createSessionService(context: DeviceContext, signal: AbortSignal
   const storageMutex = new Mutex()
   const sendWithRetryKey = createRetryKeyTracker(adapters.createUuid)
   let token: string | null = null
+  let refreshCount = 0
+  let appliedRefreshNumber = 0
 
   const api = createClient(() => ({ token, outletId: sessionStore.getState().outletId }))
 
@@ -113,8 +115,12 @@ export function createSessionService(context: DeviceContext, signal: AbortSignal
 
   async function refreshMemberships(): Promise<void> {
     const requestToken = token
+    const refreshNumber = (refreshCount += 1)
     const { items } = await api.get("/memberships")
-    if (token === requestToken) await setMemberships(items)
+    // A slow response from before a join must not replace the list that has the new membership.
+    if (token !== requestToken || refreshNumber < appliedRefreshNumber) return
+    appliedRefreshNumber = refreshNumber
+    await setMemberships(items)
   }
 
   async function selectOutlet(outletId: string | null): Promise<void> {

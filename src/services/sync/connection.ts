@@ -85,6 +85,11 @@ export function maintainConnection(context: OutletContext, handler: ConnectionHa
 
   /** Android also reports a change of signal strength, which must not close a working socket. */
   function handleNetworkChange({ isOnLocalNetwork }: NetworkState): void {
+    // Back on Wi-Fi, the server gets one attempt before queued KOTs print without a number.
+    const hasJoinedLocalNetwork = isOnLocalNetwork && !wasOnLocalNetwork
+    if (hasJoinedLocalNetwork && connectionStore.getState().status === "offline") {
+      connectionStore.setState({ status: "connecting", isQueueStalled: false })
+    }
     if (currentSocket === null || isOnLocalNetwork !== wasOnLocalNetwork) openSocket()
     wasOnLocalNetwork = isOnLocalNetwork
   }

@@ -32,7 +32,9 @@ function toTableView(table: Table, tableOrders: OrderView[]): TableView {
     orders,
     subtotal: sumBy(orders, (order) => order.subtotal),
     openedAt: orders[0]?.openedAt ?? null,
-    hasQueuedKot: orders.some((order) => order.lines.some((line) => line.state === "queued")),
+    hasQueuedKot: orders.some(
+      (order) => order.hasQueuedWrite && order.lines.some((line) => line.state === "queued"),
+    ),
     hasRejectedWrite: tableOrders.some((order) => order.hasRejectedWrite),
   }
 }
