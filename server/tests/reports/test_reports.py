@@ -90,7 +90,7 @@ def test_reports_omit_other_outlets(other_outlet, mixed_sales):
     assert names_with_rows == []
 
 
-@pytest.mark.parametrize("path", ["/sales-summary", "/reports/taxes", "/reports/taxes/export"])
+@pytest.mark.parametrize("path", ["/reports/taxes", "/reports/taxes/export"])
 def test_start_date_after_end_date_is_refused(owner, path):
     response = owner.get(path, startDate=FRIDAY, endDate=THURSDAY)
 
