@@ -2,18 +2,13 @@ from smtplib import SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
-from kombu.exceptions import OperationalError as BrokerError
 
 from parchi.day_close import tasks
 from parchi.day_close.tasks import send_pending_summary_emails
 from tests.support.concurrency import run_concurrently
-from tests.support.day_close import close_day, record_cash_movement
-
-
-@pytest.fixture
-def close_without_redis(owner):
-    with patch.object(send_pending_summary_emails, "delay", side_effect=BrokerError):
-        close_day(owner)
+from tests.support.day_close import build_close_request, close_day, record_cash_movement
+from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.processes import start_api
 
 
 def read_body(mailbox, client, subtype):
@@ -58,8 +53,10 @@ def test_html_email_escapes_user_text(mailbox, owner):
     assert "&lt;b&gt;Milk&lt;/b&gt;" in read_body(mailbox, owner, "html")
 
 
-def test_close_without_redis_is_emailed_by_scheduled_run(mailbox, owner, close_without_redis):
-    assert count_messages(mailbox, owner) == 0
+def test_close_without_redis_is_emailed_by_scheduled_run(settings, mailbox, owner):
+    with start_api(settings, redis_url=f"redis://{LOOPBACK_HOST}:{find_free_port()}") as api:
+        response = api.post_as(owner, "/day-closes", build_close_request())
+    assert (response.status_code, count_messages(mailbox, owner)) == (201, 0)
 
     send_pending_summary_emails()
 
@@ -75,7 +72,10 @@ def test_close_without_smtp_is_emailed_by_scheduled_run(mailbox, owner):
     assert count_messages(mailbox, owner) == 1
 
 
-def test_concurrent_runs_send_one_email(mailbox, owner, close_without_redis):
+def test_concurrent_runs_send_one_email(mailbox, owner):
+    with patch.object(send_pending_summary_emails, "delay"):
+        close_day(owner)
+
     run_concurrently([send_pending_summary_emails] * 4)
 
     assert count_messages(mailbox, owner) == 1

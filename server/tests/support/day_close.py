@@ -9,9 +9,17 @@ def format_ist_time(date, time="13:00"):
     return f"{date}T{time}:00+05:30"
 
 
+def build_close_request(business_date=THURSDAY):
+    return {
+        "id": create_id(),
+        "businessDate": business_date,
+        "openingCash": "0",
+        "countedCash": "0",
+    }
+
+
 def post_day_close(client, business_date=THURSDAY, **fields):
-    body = {"id": create_id(), "businessDate": business_date}
-    return client.post("/day-closes", body | {"openingCash": "0", "countedCash": "0"} | fields)
+    return client.post("/day-closes", build_close_request(business_date) | fields)
 
 
 def close_day(client, business_date=THURSDAY, **fields):
