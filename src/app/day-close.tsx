@@ -11,8 +11,8 @@ import { ClosedDay } from "@/components/day-close/closed-day"
 import { DaySummarySheet } from "@/components/day-close/day-summary-sheet"
 import { PeriodChoice } from "@/components/day-close/period-choice"
 import { SummarySections } from "@/components/day-close/summary-sections"
+import { Button } from "@/components/ui/button"
 import { Card } from "@/components/ui/card"
-import { IconButton } from "@/components/ui/icon-button"
 import { QueryResult } from "@/components/ui/query-result"
 import { Screen } from "@/components/ui/screen"
 import { StaleDataNotice } from "@/components/ui/stale-data-notice"
@@ -50,11 +50,7 @@ export default function DayCloseScreen() {
       title="Day close"
       subtitle={closablePreview && formatPeriod(closablePreview)}
       actions={
-        <IconButton
-          icon="archive-outline"
-          label="Past closes"
-          onPress={() => router.push("/day-closes")}
-        />
+        <Button variant="text" label="Past closes" onPress={() => router.push("/day-closes")} />
       }
       footer={
         closablePreview && (

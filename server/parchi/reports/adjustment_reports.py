@@ -65,7 +65,7 @@ CANCELLATIONS = Report(
         create_date_column(AuditEntry.business_date),
         create_text_column("member", "Cancelled by", AuditEntry.member_name),
         create_text_column("reason", "Reason", AuditEntry.reason),
-        create_amount_column("amount", "Value", func.coalesce(AuditEntry.amount, 0)),
+        create_amount_column("amount", "Cancelled value", func.coalesce(AuditEntry.amount, 0)),
     ],
     order_by=[AuditEntry.business_date.desc(), AuditEntry.id.desc()],
 )
@@ -85,7 +85,7 @@ VOIDS = Report(
         ),
         create_amount_column("refunded", "Refunded", case((IS_REFUNDED, Bill.total))),
         create_amount_column("writtenOff", "Written off", case((Bill.is_written_off, Bill.total))),
-        create_amount_column("amount", "Bill total", Bill.total),
+        create_amount_column("amount", "Voided value", Bill.total),
     ],
     order_by=[VOID_DATE.desc(), Bill.number.desc()],
 )

@@ -47,7 +47,7 @@ export default function TodayScreen() {
         <Notice
           tone="success"
           icon="checkmark-circle"
-          message="Today is closed. New bills count on tomorrow."
+          message="Today is closed. New bills go into the next day's sales."
         />
       )}
       <StaleDataNotice query={query} />

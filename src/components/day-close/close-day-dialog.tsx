@@ -61,7 +61,7 @@ export function CloseDayDialog({
   const difference = describeCashDifference(cashCount.countedCash - expectedCash, currency)
   const consequence =
     preview.businessDate === preview.latestClosableDate
-      ? "New bills will count on tomorrow."
+      ? "New bills will go into the next day's sales."
       : "Today stays open."
 
   return (

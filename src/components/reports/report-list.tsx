@@ -1,5 +1,6 @@
-import { ReportCard } from "@/components/reports/report-card"
+import { ReportRowCard } from "@/components/reports/report-row-card"
 import { REPORT_TEXTS, type ReportName } from "@/components/reports/report-texts"
+import { ReportTotalsCard } from "@/components/reports/report-totals-card"
 import { EmptyState } from "@/components/ui/empty-state"
 import { PagedList } from "@/components/ui/paged-list"
 import { Text } from "@/components/ui/text"
@@ -25,14 +26,14 @@ export function ReportList({ name, range }: ReportListProps) {
       query={query}
       header={
         <>
-          <ReportCard row={totals} columns={columns} isTotal />
+          <ReportTotalsCard totals={totals} columns={columns} />
           <Text className="px-1 text-sm text-muted">{explanation}</Text>
         </>
       }
       emptyState={
         <EmptyState icon="bar-chart-outline" title={emptyTitle} message="Try other dates." />
       }
-      renderItem={(row) => <ReportCard row={row} columns={columns} />}
+      renderItem={(row) => <ReportRowCard row={row} columns={columns} />}
     />
   )
 }

@@ -43,9 +43,8 @@ export function HourlySalesChart({ hourlySales, currency }: HourlySalesChartProp
     onPress: () => setSelectedHour(hour),
   }))
   const labeledIndexes = [0, Math.floor(hours.length / 2), hours.length - 1]
-  const captionedSales =
-    hours.find(({ hour }) => hour === selectedHour) ??
-    maxBy(hourlySales, ({ netSales }) => toMinorUnits(netSales))
+  const selectedSales = hours.find(({ hour }) => hour === selectedHour)
+  const peakSales = maxBy(hourlySales, ({ netSales }) => toMinorUnits(netSales))
 
   function describeSales({ hour, netSales }: HourlySales): string {
     return `${formatHour(hour)}: ${formatRoundedMoney(netSales, currency)}`
@@ -58,7 +57,9 @@ export function HourlySalesChart({ hourlySales, currency }: HourlySalesChartProp
           Sales by hour
         </Text>
         <Text className="text-sm text-muted">
-          {captionedSales && describeSales(captionedSales)}
+          {selectedSales
+            ? describeSales(selectedSales)
+            : peakSales && `Peak ${describeSales(peakSales)}`}
         </Text>
       </View>
       <View

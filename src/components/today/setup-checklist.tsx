@@ -20,7 +20,7 @@ type SetupStep = {
 const SETUP_STEPS: SetupStep[] = [
   {
     title: "Add your menu",
-    description: "Type it in or import a spreadsheet",
+    description: "Type it in or import a file",
     icon: "restaurant-outline",
     path: "/settings/menu",
     isDone: (state) => !isEmpty(state.menuItems),
