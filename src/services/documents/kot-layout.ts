@@ -19,11 +19,12 @@ export type PrintableKot = Pick<Kot, "shortId" | "kind" | "header" | "createdAt"
 function layoutLine({ name, optionNames, qty, note }: PrintableKotLine): Block[] {
   const prefix = `${qty} × `
   const indent = " ".repeat(prefix.length)
-  return compact<Block>([
+  const blocks: Block[] = [
     { type: "text", prefix, text: name, size: "tall", isBold: true },
     ...optionNames.map((text): Block => ({ type: "text", prefix: `${indent}+ `, text })),
-    note && { type: "text", prefix: indent, text: `Note: ${note}`, isBold: true },
-  ])
+  ]
+  if (note) blocks.push({ type: "text", prefix: indent, text: `Note: ${note}`, isBold: true })
+  return blocks
 }
 
 export function layoutKot(
