@@ -21,8 +21,8 @@ from parchi.outlets.access import (
     create_not_found_error,
     get_current_device_id,
     get_current_member,
-    get_current_outlet,
 )
+from parchi.outlets.events import get_write_cursor
 from parchi.tables.models import Table
 from parchi.tables.schemas import TableState
 
@@ -137,7 +137,7 @@ def save_line(
     line.qty = request.qty
     line.note = request.note
     line.held = request.held
-    line.version = get_current_outlet().cursor
+    line.version = get_write_cursor()
     if not item.was_ordered:
         item.was_ordered = True
     return line
@@ -164,7 +164,7 @@ def attach_lines(order: Order, lines: Sequence[OrderLine]) -> None:
 def append_line(order: Order, line: OrderLine) -> None:
     line.order_id = order.id
     line.sort_order = order.lines[-1].sort_order + 1 if order.lines else 0
-    line.version = get_current_outlet().cursor
+    line.version = get_write_cursor()
     order.lines.append(line)
 
 
@@ -173,7 +173,7 @@ def take_quantity(order: Order, line: OrderLine, qty: int) -> OrderLine:
     if qty > line.qty:
         message = f"qty={qty} exceeds qty={line.qty} of line_id={line.id}"
         raise ConflictError(ErrorCode.QTY_EXCEEDS_LINE, message, {"lineIds": [line.id]})
-    line.version = get_current_outlet().cursor
+    line.version = get_write_cursor()
     if qty == line.qty:
         return line
     # A queued write from the device that owns an unsent line would restore its full quantity.

@@ -10,8 +10,7 @@ from parchi.errors import ConflictError
 from parchi.orders.models import Order
 from parchi.orders.queries import list_table_orders
 from parchi.orders.schemas import OrderResponse, OrderStatus
-from parchi.outlets.access import get_current_outlet
-from parchi.outlets.events import publish_record
+from parchi.outlets.events import get_write_cursor, publish_record
 from parchi.outlets.write_log import EventType
 from parchi.tables.events import publish_table
 from parchi.tables.models import Table
@@ -58,21 +57,21 @@ def reopen_order(order: Order) -> None:
 
 def mark_order_billed(order: Order) -> None:
     order.status = OrderStatus.BILLED
-    invalidate_queued_writes(order)
     publish_order(order)
     refresh_table_state(order.table)
+    invalidate_queued_writes(order)
 
 
 def close_order(order: Order, status: Literal[OrderStatus.SETTLED, OrderStatus.CANCELLED]) -> None:
     order.status = status
     order.closed_at = get_current_time()
-    invalidate_queued_writes(order)
     publish_order(order)
     refresh_table_state(order.table)
+    invalidate_queued_writes(order)
 
 
 def invalidate_queued_writes(order: Order) -> None:
-    order.min_base_cursor = get_current_outlet().cursor
+    order.min_base_cursor = get_write_cursor()
     if order.table is not None:
         order.table.min_base_cursor = order.min_base_cursor
 

@@ -29,6 +29,11 @@ class PendingEvent:
         }
 
 
+def get_write_cursor() -> int:
+    """Return the cursor that the outlet will have once the current write commits."""
+    return get_current_outlet().cursor + 1
+
+
 def start_event_collection() -> None:
     g.pending_events = {}
 
@@ -46,7 +51,7 @@ def publish_record(
     The audience is the active members with one of `roles`, plus `member_id` in any status.
     A record that is published repeatedly in one write produces one event.
     """
-    record.version = get_current_outlet().cursor
+    record.version = get_write_cursor()
     event = PendingEvent(event_type, record, schema, roles, member_id)
     g.pending_events.setdefault((schema, record.id), event)
 

@@ -15,7 +15,7 @@ from sqlalchemy import bindparam, func, insert, select
 from parchi.clock import get_current_time
 from parchi.extensions import db
 from parchi.outlets.access import get_current_member
-from parchi.outlets.events import finish_event_collection, start_event_collection
+from parchi.outlets.events import finish_event_collection, get_write_cursor, start_event_collection
 from parchi.outlets.idempotency import find_stored_response, hash_request
 from parchi.outlets.models import Outlet
 from parchi.outlets.write_log import WriteLogEntry
@@ -72,9 +72,9 @@ def run_write(
         if stored_response is not None:
             return stored_response
 
-    outlet.cursor += 1
     start_event_collection()
     response = make_response(apply_change())
+    outlet.cursor = get_write_cursor()
     entry = {
         "outlet_id": outlet_id,
         "cursor": outlet.cursor,

@@ -13,7 +13,8 @@ from parchi.orders.models import Order, OrderLine
 from parchi.orders.queries import find_main_table_order, find_order, get_order
 from parchi.orders.schemas import OrderType
 from parchi.orders.service import add_order, alias_order
-from parchi.outlets.access import get_current_outlet, get_outlet_record
+from parchi.outlets.access import get_outlet_record
+from parchi.outlets.events import get_write_cursor
 from parchi.tables.models import Table
 from parchi.tables.schemas import TableState
 from parchi.transfers.schemas import (
@@ -45,7 +46,7 @@ def move_order(order_id: UUID, request: MoveOrderRequest) -> Order:
         target = order
 
     if source_table is not None and source_table is not table:
-        source_table.min_base_cursor = get_current_outlet().cursor
+        source_table.min_base_cursor = get_write_cursor()
     states.refresh_table_state(source_table)
     states.refresh_table_state(table)
     refresh_cards(lines)
