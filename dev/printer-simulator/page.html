@@ -19,7 +19,7 @@
         gap: 32px;
       }
       section {
-        width: 380px;
+        width: 430px;
         max-width: 100%;
       }
       h2 {
