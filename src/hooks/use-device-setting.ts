@@ -13,7 +13,7 @@ export function useDeviceSetting<Value>({ name, schema, defaultValue }: DeviceSe
   const { keyValueStorage } = useAdapters()
   const { events } = useServices()
   const queryClient = useQueryClient()
-  const storageKey = `setting:${name}`
+  const storageKey = `parchi:setting:${name}`
 
   const { data } = useQuery({
     queryKey: [storageKey],
