@@ -75,3 +75,15 @@ test("the waiting screen opens the outlet at approval", async () => {
 
   await waitFor(() => expect(getPathname()).toBe("/floor"))
 })
+
+test("withdrawing a request returns to the list of outlets", async () => {
+  const server = await signInWithoutOutlet()
+  server.handle("DELETE /memberships/{member_id}", ({ session }) =>
+    server.publish({ ...session.member, status: "removed" }),
+  )
+  await requestToJoin("AB3K9Z")
+
+  await pressButton("Withdraw request")
+
+  expect(await screen.findByText("Welcome to Parchi")).toBeOnTheScreen()
+})

@@ -35,7 +35,8 @@ export default function TabsLayout() {
           color: colors["on-primary"],
           fontFamily: FONT_FAMILIES.semibold,
           fontSize: 11,
-          end: -8,
+          end: -10,
+          boxShadow: `0 0 0 2px ${colors.card}`,
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
       }}

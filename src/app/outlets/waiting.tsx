@@ -7,12 +7,12 @@ import { useMembership } from "@/hooks/use-stores"
 import { useServices } from "@/providers/services-provider"
 
 export default function WaitingScreen() {
-  const { directWrites, session } = useServices()
+  const { api, session } = useServices()
   const { id, displayName, email, outletName } = useMembership()
   const selectOutlet = useSelectOutlet()
   const withdrawRequest = useDirectWrite(
     async () => {
-      await directWrites.delete("/memberships/{member_id}", { path: { member_id: id } })
+      await api.delete("/memberships/{member_id}", { path: { member_id: id } })
       await session.selectOutlet(null)
     },
     { errorToastTitle: "Couldn't withdraw your request" },
