@@ -11,6 +11,7 @@ import {
 } from "./screens/bill"
 import { createUnpaidBill, getBillPath, sendDosaKot, updateOutlet } from "./support/bills"
 import { expect, test } from "./support/fixtures"
+import { listTicketTexts } from "./support/tickets"
 import { SMALL_PHONE } from "./support/viewports"
 
 test("a discount that is entered three times applies once", async ({ outlet, openDevice }) => {
@@ -39,7 +40,7 @@ test("a waiter's bill prints at the counter", async ({ outlet, printers, openDev
 
   await expect(page.getByText("Printed", { exact: true })).toBeVisible()
   await expect
-    .poll(() => printers.counter.tickets.map((ticket) => ticket.lines.join("\n")))
+    .poll(() => listTicketTexts(printers.counter))
     .toEqual([expect.stringMatching(/Total +Rs\.252\.00/)])
 })
 

@@ -32,15 +32,16 @@ test("Acceptance check 7: 200 UPI and 100 cash give change 48 and free the table
   outlet,
   openDevice,
 }) => {
-  const { page } = await openDevice("counter", {
-    path: getBillPath(await createUnpaidBill(outlet)),
-  })
+  await createUnpaidBill(outlet)
+  const { page } = await openDevice("counter", { path: "/bills" })
+  await getBillRows(page).click()
 
   await addPayment(page, "UPI", "200")
   await addPayment(page, "Cash", "100")
   await expect(getAmountRow(page, "Change to give ₹48.00")).toBeVisible()
   await settleBillOnScreen(page)
 
+  await expect(page.getByText("Give ₹48.00 change")).toBeVisible()
   await expect(getTableTile(page, "T1")).toHaveAccessibleName(/Free/)
   await openTab(page, "Bills")
   await expect(getBillRows(page)).toHaveText([/Settled/])

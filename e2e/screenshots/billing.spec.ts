@@ -61,6 +61,7 @@ test("bill and payment", async ({ outlet, openDevice }) => {
   await captureScreen(page, "bill", { dark: true })
 
   await settleBillOnScreen(page)
+  await expect(page.getByText("Give ₹48.00 change")).toBeVisible()
   await captureScreen(page, "bill-change")
 })
 
@@ -84,7 +85,6 @@ test("tax invoice with long names", async ({ outlet, printers, openDevice }) => 
   await addPayment(page, "UPI")
   await page.getByRole("button", { name: "Reference" }).click()
   await addPayment(page, "Cash")
-  await page.getByRole("button", { name: "Exact" }).scrollIntoViewIfNeeded()
   await captureScreen(page, "bill-equal-shares")
 })
 

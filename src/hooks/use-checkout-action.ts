@@ -3,16 +3,11 @@ import { router, useNavigation } from "expo-router"
 import type { BillPreview } from "@/hooks/use-bill-preview"
 import { useDirectWrite } from "@/hooks/use-direct-write"
 import { type CheckoutDraft, paymentFormSchema, toDiscountFields } from "@/lib/checkout-forms"
-import { formatMoney, toDecimalString, toMinorUnits } from "@/lib/money"
-import { formatOrderTitle } from "@/lib/order-title"
+import { toDecimalString } from "@/lib/money"
 import type { Bill } from "@/lib/records"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useServices } from "@/providers/services-provider"
-import { showToast } from "@/providers/toast"
 import type { OrderView } from "@/store/views"
-
-/** Long enough to count the change out of the drawer. */
-const CHANGE_VISIBILITY_TIME_MS = 15_000
 
 export type Checkout = {
   order: OrderView
@@ -23,19 +18,6 @@ export type Checkout = {
 
 export function hasUnsentLines(order: OrderView): boolean {
   return order.lines.some((line) => line.state === "unsent")
-}
-
-function announceSettlement({ number, header, changeAmount }: Bill): void {
-  const summary = `Bill ${number} settled`
-  const orderTitle = formatOrderTitle(header)
-  const change = toMinorUnits(changeAmount)
-  if (change === 0) return showToast({ type: "success", title: summary, message: orderTitle })
-  showToast({
-    type: "success",
-    title: `Give ${formatMoney(change, header.currency)} change`,
-    message: `${summary} · ${orderTitle}`,
-    visibilityTimeMs: CHANGE_VISIBILITY_TIME_MS,
-  })
 }
 
 /** Sends unsent lines and generates the bill if the order has none, then optionally settles it. */
@@ -80,7 +62,7 @@ export function useCheckoutAction({ order, bill, preview, draft }: Checkout) {
   return useDirectWrite(async ({ shouldSettle }: { shouldSettle: boolean }) => {
     const unpaidBill = bill ?? (await generateBill())
     if (!shouldSettle) return
-    announceSettlement(await settleBill(unpaidBill.id))
+    await settleBill(unpaidBill.id)
     if (navigation.isFocused()) router.dismissTo(`/floor?settledBillId=${unpaidBill.id}`)
   })
 }

@@ -57,6 +57,19 @@ test("still shows the change after settling", async () => {
   expect(await screen.findByText("Give ₹48.00 change")).toBeOnTheScreen()
 })
 
+test("does not show a settlement again after leaving Floor", async () => {
+  await openUnpaidBill()
+  await pressButton("Cash")
+  await pressButton(SETTLE_LABEL)
+  await screen.findByText(/Bill 1 settled/)
+
+  await pressButton("Takeaway")
+  await pressButton("Back")
+
+  await screen.findByRole("heading", { name: "Floor" })
+  expect(screen.queryByText(/Bill 1 settled/)).toBeNull()
+})
+
 test.each([
   ["Cash", "251.99", "Still to pay"],
   ["UPI", "300", "Only cash can be more than the amount due."],
@@ -88,7 +101,7 @@ test("sends a payment's reference", async () => {
 
   await pressButton(SETTLE_LABEL)
 
-  await screen.findByText("Bill 1 settled")
+  await screen.findByText(/Bill 1 settled/)
   expect(server.listRequests(SETTLE_ROUTE)[0]?.body.payments).toMatchObject([
     { reference: "AUTH 4021" },
   ])
@@ -109,7 +122,7 @@ test("settles a zero total without payments", async () => {
 
   await pressButton("Settle ₹0.00")
 
-  await screen.findByText("Bill 1 settled")
+  await screen.findByText(/Bill 1 settled/)
   expect(server.listRequests(SETTLE_ROUTE)[0]?.body).toEqual({ payments: [] })
 })
 

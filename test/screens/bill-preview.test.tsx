@@ -126,7 +126,7 @@ test("sends, generates and settles a takeaway in two taps", async () => {
   await pressButton("Cash")
   await pressButton("Send KOT and settle ₹252.00")
 
-  await screen.findByText("Bill 1 settled")
+  await screen.findByText(/Bill 1 settled/)
   expect(listCheckoutRoutes(server)).toEqual([SEND_KOT_ROUTE, GENERATE_ROUTE, SETTLE_ROUTE])
 })
 
