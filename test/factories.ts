@@ -19,7 +19,7 @@ import type {
   Table,
 } from "@/lib/records"
 
-export const OUTLET_ID = "00000000-0000-4000-8000-000000000001"
+const OUTLET_ID = "00000000-0000-4000-8000-000000000001"
 
 const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString()
 const createRecordFields = () => ({ id: randomUUID(), outletId: OUTLET_ID, version: 1 })

@@ -39,7 +39,7 @@ type RecordTypes = {
 
 export type CollectionName = keyof RecordTypes
 export type CollectionRecord = RecordTypes[CollectionName]
-export type Collections = { [Name in CollectionName]: ById<RecordTypes[Name]> }
+type Collections = { [Name in CollectionName]: ById<RecordTypes[Name]> }
 export type ServerRecords = Collections & { outlet: Outlet | null }
 
 /** Most records carry no type tag, so each is recognized by a field that only its type has. */
@@ -63,7 +63,7 @@ export function findCollectionName(record: object): CollectionName | undefined {
   return COLLECTION_NAMES.find((name) => DISTINCTIVE_FIELDS[name] in record)
 }
 
-export function isOutlet(record: object): record is Outlet {
+function isOutlet(record: object): record is Outlet {
   return "joinCode" in record
 }
 

@@ -17,7 +17,7 @@ export type SessionState = {
 
 export type SessionStore = StoreApi<SessionState>
 
-export type SessionStage = "restoring" | "signedOut" | "choosingOutlet" | "pending" | "active"
+type SessionStage = "restoring" | "signedOut" | "choosingOutlet" | "pending" | "active"
 
 export function createSessionStore(): SessionStore {
   return createStore<SessionState>(() => ({

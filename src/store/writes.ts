@@ -60,7 +60,7 @@ export type OrderWrite = Extract<Write, { orderId: string }>
 export type KotWrite = Extract<Write, { kot: DraftKot }>
 
 /** The parts of a request that are fixed at its first transmission, so that retries are equal. */
-export type Transmission = {
+type Transmission = {
   idempotencyKey: string
   kotFields?: Pick<
     Schemas["SendKotRequest"],

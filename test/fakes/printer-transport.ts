@@ -5,7 +5,7 @@ import type { Printer, PrinterStatus } from "@/lib/records"
 
 import { decodeTicket } from "../../dev/printer-simulator/ticket-decoder"
 
-export type FakePrinter = {
+type FakePrinter = {
   /** `interrupted` prints the ticket but reports an uncertain outcome. */
   status: PrinterStatus
   /** The text of each ticket that the printer has received. */

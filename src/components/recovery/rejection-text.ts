@@ -6,7 +6,7 @@ import type { ErrorCode } from "@/lib/records"
 import type { Rejection } from "@/store/rejections"
 import type { DraftLine, Write } from "@/store/writes"
 
-export type ChangeText = { summary: string; details?: string }
+type ChangeText = { summary: string; details?: string }
 
 const REASONS: Partial<Record<ErrorCode, string>> = {
   order_closed: "This order was settled or cancelled before your change arrived.",

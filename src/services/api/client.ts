@@ -17,7 +17,7 @@ export type Credentials = { token: string | null; outletId: string | null }
 
 export type ApiClient = WriteCalls & { get: Call<"get">; download: Download; sendWrite: SendWrite }
 
-export type ApiClientConfig = {
+type ApiClientConfig = {
   serverUrl: string
   options: Pick<ServiceOptions, "httpAdapter" | "requestTimeoutMs">
   /** Aborts the requests in flight and refuses later ones. */

@@ -2,7 +2,7 @@
 
 import type { paths } from "@/lib/api-schema.generated"
 
-export type WriteMethod = "post" | "put" | "patch" | "delete"
+type WriteMethod = "post" | "put" | "patch" | "delete"
 export type Method = "get" | WriteMethod
 
 export type PathOf<M extends Method> = {

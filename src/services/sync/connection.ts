@@ -8,7 +8,7 @@ import { runOnAbort } from "@/services/abortable"
 import { getRetryDelayMs } from "@/services/backoff"
 import type { OutletContext } from "@/services/context"
 
-export type ConnectionHandler = {
+type ConnectionHandler = {
   /** Fetches what the socket has not delivered. */
   catchUp(): Promise<void>
   handleMessage(message: Schemas["ServerMessage"]): Promise<void>

@@ -18,7 +18,7 @@ import {
 } from "@/store/writes"
 
 /** Neither field is set when the write's effect already holds on the server. */
-export type Resolution = { resubmitted?: Write[]; rejected?: Write }
+type Resolution = { resubmitted?: Write[]; rejected?: Write }
 
 export type Conflict = {
   entry: QueueEntry
