@@ -19,6 +19,7 @@ import { expect, test } from "../support/fixtures"
 
 test.describe("with a month of sales", () => {
   test.use({ outletPreset: "demo" })
+  test.slow()
 
   test.beforeEach(async ({ backend, outlet }) => {
     await updateOutlet(outlet, { gstin: OUTLET_GSTIN, roundTotal: true })

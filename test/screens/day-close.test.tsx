@@ -163,6 +163,24 @@ describe("closing", () => {
     ])
   })
 
+  test("an earlier day starts today's count from its counted cash", async () => {
+    const earlierDay = { startDate: "2027-01-07", businessDate: "2027-01-07" }
+    server.handle(PREVIEW_ROUTE, () => buildDayClosePreview(earlierDay))
+    server.handle(CLOSE_ROUTE, () => {
+      server.handle(PREVIEW_ROUTE, () => buildDayClosePreview({ previousCountedCash: "1050.00" }))
+      server.publish({ ...device.getState().outlet!, lastClosedBusinessDate: "2027-01-07" })
+      return { ...buildDayClose(), ...earlierDay }
+    })
+    await openDayClose()
+    await enterText("Opening cash", "900")
+
+    await closeDay()
+    await pressButton("Close")
+
+    expect(await screen.findByLabelText("Expected cash ₹1,102.00")).toBeOnTheScreen()
+    expect(screen.getByLabelText("Counted cash")).toHaveDisplayValue("")
+  })
+
   test("is not offered once today is closed", async () => {
     server.handle(PREVIEW_ROUTE, () => buildDayClosePreview({ latestClosableDate: null }))
 

@@ -91,3 +91,7 @@ def test_period_omits_leading_date_without_activity(counter, dosa, time_machine)
     settle_bill(counter, create_bill(counter, dosa))
 
     assert get_period(close_day(counter, SATURDAY)) == (SATURDAY, SATURDAY)
+
+
+def test_earliest_representable_date_has_empty_preview(counter):
+    assert get_preview(counter, businessDate="0001-01-01")["netCashFlow"] == "0.00"
