@@ -4,7 +4,5 @@ const { createMetroConfig } = require("../metro.shared")
 
 const config = createMetroConfig(__dirname)
 config.watchFolders = [path.dirname(__dirname)]
-// The browser's text rasterizer loads CanvasKit.
-config.resolver.assetExts.push("wasm")
 
 module.exports = config

@@ -25,8 +25,7 @@ test("Indian scripts print as images, and Latin names as text", async ({
   openDevice,
   printers,
 }) => {
-  const { page, loadTextRasterizer } = await openDevice("waiter")
-  await loadTextRasterizer()
+  const { page } = await openDevice("waiter")
 
   await sendFromTable(page, "T1", HINDI_NAME, TAMIL_NAME, "Masala Dosa")
 
@@ -38,7 +37,6 @@ test("Indian scripts print as images, and Latin names as text", async ({
 
 test("Indian scripts print as images without the server", async ({ openDevice, printers }) => {
   const waiter = await openDevice("waiter")
-  await waiter.loadTextRasterizer()
   await disconnectOnFloor(waiter)
 
   await sendFromTable(waiter.page, "T1", HINDI_NAME, TAMIL_NAME)

@@ -4,11 +4,14 @@ import { router } from "expo-router"
 
 import type { Adapters, AppLifecycle, TokenStorage } from "@/adapters/types"
 
-import { createBrowserTextRasterizer } from "../printing/browser-text-rasterizer"
 import { browserFilePicker, createBrowserFileSharing } from "./file-adapters"
 import { browserNetworkMonitor, proxiedSocketFactory } from "./network-adapters"
 import { getPermissionStatus } from "./permissions"
-import { createRelayedPrinterDiscovery, createRelayedPrinterTransport } from "./printer-adapters"
+import {
+  createRelayedPrinterDiscovery,
+  createRelayedPrinterTransport,
+  createRelayedTextRasterizer,
+} from "./printer-adapters"
 import { LOCAL_STORAGE_KEYS, type DeviceActivity } from "./test-interface"
 
 const tokenStorage: TokenStorage = {
@@ -42,7 +45,6 @@ async function playNewKotSound() {
 
 export function createBrowserAdapters(): Adapters {
   const proxyUrl = getProxyUrl()
-  const textRasterizer = createBrowserTextRasterizer()
   const activity: DeviceActivity = {
     soundCount: 0,
     notifications: [],
@@ -51,7 +53,6 @@ export function createBrowserAdapters(): Adapters {
     wakeLockCount: 0,
   }
   window.deviceActivity = activity
-  window.textRasterizer = textRasterizer
   window.openRoute = router.navigate
 
   return {
@@ -59,7 +60,7 @@ export function createBrowserAdapters(): Adapters {
     createUuid: () => crypto.randomUUID(),
     printerTransport: createRelayedPrinterTransport(proxyUrl),
     printerDiscovery: createRelayedPrinterDiscovery(proxyUrl),
-    textRasterizer,
+    textRasterizer: createRelayedTextRasterizer(proxyUrl),
     tokenStorage,
     keyValueStorage: AsyncStorage,
     socketFactory: proxiedSocketFactory,

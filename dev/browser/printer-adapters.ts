@@ -1,6 +1,11 @@
-import type { DiscoveredPrinter, PrinterDiscovery, PrinterTransport } from "@/adapters/types"
+import type {
+  DiscoveredPrinter,
+  PrinterDiscovery,
+  PrinterTransport,
+  TextRasterizer,
+} from "@/adapters/types"
 
-import { PRINTER_RELAY_PATH } from "../proxy/routes"
+import { PRINTER_RELAY_PATH, TEXT_RASTERIZER_PATH } from "../proxy/routes"
 import { getPermissionStatus } from "./permissions"
 
 export function createRelayedPrinterTransport(proxyUrl: string): PrinterTransport {
@@ -47,6 +52,20 @@ export function createRelayedPrinterDiscovery(proxyUrl: string): PrinterDiscover
           if (!scan.signal.aborted) onError(error)
         })
       return () => scan.abort()
+    },
+  }
+}
+
+export function createRelayedTextRasterizer(proxyUrl: string): TextRasterizer {
+  return {
+    async rasterizeText(text, style) {
+      const response = await fetch(proxyUrl + TEXT_RASTERIZER_PATH, {
+        method: "POST",
+        headers: { "Content-Type": "application/json" },
+        body: JSON.stringify({ text, style }),
+      })
+      const image = await response.json()
+      return { ...image, data: new Uint8ClampedArray(image.data) }
     },
   }
 }

@@ -1,7 +1,5 @@
 /** How an end-to-end test configures and observes the browser stand-ins. */
 
-import type { TextRasterizer } from "@/adapters/types"
-
 export const LOCAL_STORAGE_KEYS = {
   token: "stand-in.token",
   proxyUrl: "stand-in.proxyUrl",
@@ -26,7 +24,6 @@ declare global {
   interface Window {
     deviceActivity: DeviceActivity
     deniedPermissions?: Permission[]
-    textRasterizer: TextRasterizer
     openRoute(path: string): void
   }
 }

@@ -9,7 +9,8 @@ import type { DiscoveredPrinter } from "@/adapters/types"
 
 import { startHttpServer } from "../http-server"
 import { createPrinterRelay } from "./printer-relay"
-import { PRINTER_RELAY_PATH, SOCKET_TOKEN_PARAMETER } from "./routes"
+import { PRINTER_RELAY_PATH, SOCKET_TOKEN_PARAMETER, TEXT_RASTERIZER_PATH } from "./routes"
+import { textRasterizerRouter } from "./text-rasterizer"
 
 const LOOPBACK_ORIGIN = /^http:\/\/(127\.0\.0\.1|([\w-]+\.)?localhost):\d+$/
 const PREFLIGHT_CACHE_SECONDS = 3_600
@@ -55,6 +56,7 @@ export async function startProxy({ apiUrl, printers, port }: ProxyOptions) {
     PRINTER_RELAY_PATH,
     createPrinterRelay(() => (reachability.canReachPrinters ? printers : [])),
   )
+  app.use(TEXT_RASTERIZER_PATH, textRasterizerRouter)
   app.use((request, response) => forwardToServer(response, () => apiProxy.web(request, response)))
 
   const httpServer = await startHttpServer(app, port)

@@ -60,13 +60,6 @@ export async function createDevice(
 
     getActivity: () => page.evaluate(() => window.deviceActivity),
 
-    /** On a loaded machine, CanvasKit's first load can outlast the app's rasterizer timeout. */
-    loadTextRasterizer: () =>
-      page.evaluate(async () => {
-        const style = { widthDots: 48, fontSizeDots: 24, isBold: true, alignment: "left" } as const
-        await window.textRasterizer.rasterizeText("क", style)
-      }),
-
     async setNetwork(network: keyof typeof NETWORKS) {
       proxy.setReachability(NETWORKS[network])
       await announceNetworkChange(page, NETWORKS[network].canReachPrinters)
