@@ -1,3 +1,6 @@
+const { notifyManager, timeoutManager } = require("@tanstack/react-query")
+const { act, configure } = require("@testing-library/react-native")
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"))
 
 // Jest performs no layout, so FlashList would measure an empty viewport and render no rows.
@@ -9,12 +12,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }))
 
 // The default of one second is too short on a loaded machine.
-require("@testing-library/react-native").configure({ asyncUtilTimeout: 20_000 })
+configure({ asyncUtilTimeout: 20_000 })
 
 // The query cache's five-minute expiry timers must not keep Jest running.
-require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 })
+
+// Query results reach components from a timer, outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => act(() => void notify()))
