@@ -6,16 +6,15 @@ type ToastOptions = {
   type: keyof typeof VISIBILITY_TIME_MS
   title: string
   message?: string
-  visibilityTimeMs?: number
   onPress?(): void
 }
 
-export function showToast({ type, title, message, visibilityTimeMs, onPress }: ToastOptions): void {
+export function showToast({ type, title, message, onPress }: ToastOptions): void {
   Toast.show({
     type,
     text1: title,
     text2: message,
-    visibilityTime: visibilityTimeMs ?? VISIBILITY_TIME_MS[type],
+    visibilityTime: VISIBILITY_TIME_MS[type],
     onPress: () => {
       Toast.hide()
       onPress?.()
