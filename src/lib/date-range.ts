@@ -1,4 +1,10 @@
+import chunk from "lodash/chunk"
+import range from "lodash/range"
+
 import { addDaysToDate, formatDate } from "@/lib/formatters"
+
+const DAYS_PER_WEEK = 7
+const MAX_WEEKS_PER_MONTH = 6
 
 /** Both dates are inclusive, in the form "2027-01-08". */
 export type DateRange = { from: string; to: string }
@@ -12,6 +18,16 @@ export function formatDateRange({ from, to }: DateRange): string {
 
 export function getMonthStart(date: string): string {
   return formatDate(date, "yyyy-MM-01")
+}
+
+/** Always returns six weeks, Monday first. A day outside the month is null. */
+export function listMonthWeeks(monthStart: string): (string | null)[][] {
+  const isoWeekday = Number(formatDate(monthStart, "i"))
+  const dates = range(DAYS_PER_WEEK * MAX_WEEKS_PER_MONTH).map((index) => {
+    const date = addDaysToDate(monthStart, index + 1 - isoWeekday)
+    return getMonthStart(date) === monthStart ? date : null
+  })
+  return chunk(dates, DAYS_PER_WEEK)
 }
 
 export function getDateRangePresets(today: string): { label: string; range: DateRange }[] {

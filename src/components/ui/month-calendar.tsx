@@ -1,14 +1,12 @@
 import { useState } from "react"
 import { Pressable, View } from "react-native"
-import { Calendar, type DateData } from "react-native-calendars"
 
 import { IconButton } from "@/components/ui/icon-button"
 import { Text } from "@/components/ui/text"
-import { type DateRange, getMonthStart } from "@/lib/date-range"
-import { addDaysToDate, addMonthsToDate, formatDate } from "@/lib/formatters"
+import { type DateRange, getMonthStart, listMonthWeeks } from "@/lib/date-range"
+import { addMonthsToDate, formatDate } from "@/lib/formatters"
 
 const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"]
-const CALENDAR_THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 }
 
 type MonthCalendarProps = {
   selection: DateRange
@@ -16,35 +14,28 @@ type MonthCalendarProps = {
   onSelectDate(date: string): void
 }
 
-type CalendarDayProps = {
-  date?: DateData
-  state?: string
-  marking?: { selected?: boolean; marked?: boolean }
-  onPress?(date?: DateData): void
-}
+type CalendarDayProps = MonthCalendarProps & { date: string | null }
 
-// The library's own day and header are smaller than a touch target.
-function CalendarDay({ date, state, marking, onPress }: CalendarDayProps) {
-  if (!date) return null
+function CalendarDay({ date, selection, maxDate, onSelectDate }: CalendarDayProps) {
+  if (date === null) return <View className="h-12 flex-1" />
 
-  const isDisabled = state === "disabled"
-  const unselectedClassName = marking?.marked ? "bg-secondary" : "bg-card"
+  const isDisabled = date > maxDate
+  const isSelected = selection.from <= date && date <= selection.to
+  const isEndpoint = date === selection.from || date === selection.to
+  const backgroundClassName = isSelected ? "bg-secondary" : "bg-card"
   return (
     <Pressable
       role="button"
-      aria-label={formatDate(date.dateString, "d MMMM yyyy") + (marking ? ", selected" : "")}
+      aria-label={formatDate(date, "d MMMM yyyy") + (isSelected ? ", selected" : "")}
       disabled={isDisabled}
-      onPress={() => onPress?.(date)}
-      className={`h-12 w-full items-center justify-center active:opacity-60 ${isDisabled ? "opacity-30" : ""}`}
+      onPress={() => onSelectDate(date)}
+      className={`h-12 flex-1 items-center justify-center active:opacity-60 ${isDisabled ? "opacity-30" : ""}`}
     >
       <View
-        className={`h-10 w-10 items-center justify-center rounded-full ${marking?.selected ? "bg-primary" : unselectedClassName}`}
+        className={`h-10 w-10 items-center justify-center rounded-full ${isEndpoint ? "bg-primary" : backgroundClassName}`}
       >
-        <Text
-          maxFontSizeMultiplier={1.4}
-          className={marking?.selected ? "font-bold text-on-primary" : ""}
-        >
-          {date.day}
+        <Text maxFontSizeMultiplier={1.4} className={isEndpoint ? "font-bold text-on-primary" : ""}>
+          {formatDate(date, "d")}
         </Text>
       </View>
     </Pressable>
@@ -63,16 +54,8 @@ function WeekdayHeader() {
   )
 }
 
-function getMarkedDates(monthStart: string, { from, to }: DateRange) {
-  const dates = Array.from({ length: 31 }, (_, index) => addDaysToDate(monthStart, index))
-  return Object.fromEntries(
-    dates
-      .filter((date) => from <= date && date <= to)
-      .map((date) => [date, { marked: true, selected: date === from || date === to }]),
-  )
-}
-
-export function MonthCalendar({ selection, maxDate, onSelectDate }: MonthCalendarProps) {
+export function MonthCalendar(props: MonthCalendarProps) {
+  const { selection, maxDate } = props
   const [monthStart, setMonthStart] = useState(getMonthStart(selection.to))
   const nextMonthStart = addMonthsToDate(monthStart, 1)
 
@@ -94,20 +77,14 @@ export function MonthCalendar({ selection, maxDate, onSelectDate }: MonthCalenda
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </View>
-      <Calendar
-        key={monthStart}
-        initialDate={monthStart}
-        maxDate={maxDate}
-        firstDay={1}
-        hideExtraDays
-        markedDates={getMarkedDates(monthStart, selection)}
-        onDayPress={(day) => onSelectDate(day.dateString)}
-        customHeader={WeekdayHeader}
-        dayComponent={CalendarDay}
-        theme={CALENDAR_THEME}
-        // The height of six weeks, so that the month buttons stay in position.
-        style={{ minHeight: 312 }}
-      />
+      <WeekdayHeader />
+      {listMonthWeeks(monthStart).map((dates, weekIndex) => (
+        <View key={weekIndex} className="flex-row">
+          {dates.map((date, dayIndex) => (
+            <CalendarDay key={date ?? dayIndex} date={date} {...props} />
+          ))}
+        </View>
+      ))}
     </View>
   )
 }
