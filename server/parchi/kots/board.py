@@ -52,6 +52,7 @@ def dismiss_if_fully_cancelled(kot_id: UUID) -> None:
 def refresh_card(kot_id: UUID) -> None:
     """Show which of the KOT's lines were cancelled, and the tables that they are now for."""
     kot = get_outlet_record(Kot, kot_id)
+    db.session.flush()
     query = select(OrderLine, Order).join(Order).where(OrderLine.kot_id == kot.id)
     orders_by_line = dict(db.session.execute(query).all())
     orders = [order for line, order in orders_by_line.items() if not line.cancelled]

@@ -40,8 +40,8 @@ from parchi.printing.service import list_station_printers
 def send_kot(order_id: UUID, request: SendKotRequest) -> Kot:
     """Save the request's lines as given and send them in one KOT."""
     order = get_order(order_id)
-    existing_kot = find_outlet_record(Kot, request.id)
-    if existing_kot is not None:
+    if any(line.kot_id == request.id for line in order.lines):
+        existing_kot = db.session.get_one(Kot, request.id)
         sent_line_ids = {line.id for line in existing_kot.lines}
         if any(line.id not in sent_line_ids for line in request.lines):
             raise create_reused_id_error(existing_kot)

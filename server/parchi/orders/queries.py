@@ -1,22 +1,26 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from parchi.clock import get_current_time
 from parchi.extensions import db
 from parchi.orders.models import ACTIVE_STATUSES, Order
 from parchi.outlets.access import create_not_found_error, get_current_member
+
+EMPTY_ORDER_LIFETIME = timedelta(hours=12)
 
 ORDER_QUERY = (
     select(Order)
     .where(Order.id == bindparam("order_id"), Order.outlet_id == bindparam("outlet_id"))
     .options(joinedload(Order.lines), joinedload(Order.table))
 )
-ACTIVE_ORDERS_QUERY = (
-    select(Order)
-    .where(Order.outlet_id == bindparam("outlet_id"), Order.status.in_(ACTIVE_STATUSES))
-    .order_by(Order.opened_at)
-    .options(selectinload(Order.lines))
+ACTIVE_ORDERS_QUERY = select(Order).where(
+    Order.outlet_id == bindparam("outlet_id"), Order.status.in_(ACTIVE_STATUSES)
+)
+LISTED_ORDERS_QUERY = ACTIVE_ORDERS_QUERY.order_by(Order.opened_at).options(
+    selectinload(Order.lines)
 )
 TABLE_ORDERS_QUERY = ACTIVE_ORDERS_QUERY.where(Order.table_id == bindparam("table_id"))
 
@@ -38,14 +42,18 @@ def get_order(order_id: UUID) -> Order:
 
 
 def list_active_orders() -> list[Order]:
-    parameters = {"outlet_id": get_current_member().outlet_id}
-    return list(db.session.scalars(ACTIVE_ORDERS_QUERY, parameters))
+    """Return the open and billed orders, except those that were left without lines long ago."""
+    orders = db.session.scalars(LISTED_ORDERS_QUERY, {"outlet_id": get_current_member().outlet_id})
+    cutoff_time = get_current_time() - EMPTY_ORDER_LIFETIME
+    return [order for order in orders if order.lines or order.opened_at > cutoff_time]
 
 
 def list_table_orders(table_id: UUID) -> list[Order]:
     """Return the table's active orders: its main order and the parts split from it."""
     parameters = {"outlet_id": get_current_member().outlet_id, "table_id": table_id}
-    return list(db.session.scalars(TABLE_ORDERS_QUERY, parameters))
+    orders = db.session.scalars(TABLE_ORDERS_QUERY, parameters)
+    # The current write may have closed one of them without flushing it yet.
+    return [order for order in orders if order.is_active]
 
 
 def find_main_table_order(table_id: UUID) -> Order | None:

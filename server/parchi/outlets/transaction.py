@@ -2,6 +2,9 @@
 
 The outlet row is locked first, so writes to one outlet run one at a time: numbers are gapless,
 events are stored in commit order, and services need no further locks.
+
+Changes are flushed once, at commit, which shortens the time under the lock. A service that queries
+rows it has just added or changed must call `db.session.flush()` first.
 """
 
 from collections.abc import Callable
@@ -73,7 +76,8 @@ def run_write(
             return stored_response
 
     start_event_collection()
-    response = make_response(apply_change())
+    with db.session.no_autoflush:
+        response = make_response(apply_change())
     outlet.cursor = get_write_cursor()
     entry = {
         "outlet_id": outlet_id,
@@ -86,6 +90,6 @@ def run_write(
         "response_status": response.status_code,
         "response_body": response.get_data(as_text=True),
     }
-    db.session.execute(STORE_AND_NOTIFY_STATEMENT, entry)
+    db.session.connection().execute(STORE_AND_NOTIFY_STATEMENT, entry)
     db.session.commit()
     return response

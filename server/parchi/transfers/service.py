@@ -47,6 +47,7 @@ def move_order(order_id: UUID, request: MoveOrderRequest) -> Order:
 
     if source_table is not None and source_table is not table:
         source_table.min_base_cursor = get_write_cursor()
+    db.session.flush()
     states.refresh_table_state(source_table)
     states.refresh_table_state(table)
     refresh_cards(lines)

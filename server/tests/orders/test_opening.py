@@ -1,3 +1,4 @@
+from datetime import UTC, datetime, timedelta
 from functools import partial
 
 from parchi.tables.models import Table
@@ -91,3 +92,12 @@ def test_queued_order_does_not_join_next_party(outlet, waiter, second_waiter, ta
     response = second_waiter.post_order(table, [build_line(dosa)], baseCursor=base_cursor)
 
     assert read_error(response) == (409, "stale_write")
+
+
+def test_abandoned_order_without_lines_is_not_listed(waiter, dosa, time_machine):
+    waiter.open_order()
+    order_with_line = waiter.open_order(lines=[build_line(dosa)])
+
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=1))
+
+    assert [order["id"] for order in waiter.get("/orders").json["items"]] == [order_with_line["id"]]
