@@ -72,6 +72,11 @@ def has_decimal_comma(text: str) -> bool:
     return match is not None and match["decimal_mark"] == ","
 
 
+def has_thousands_comma(text: str) -> bool:
+    match = match_number(text)
+    return match is not None and match["separator"] == ","
+
+
 def is_ambiguous_number(match: re.Match[str], *, uses_decimal_comma: bool) -> bool:
     """Report whether a lone mark has two readings, as in 1.250, 12,50 or "120 220"."""
     marks = re.sub(r"\d", "", match[0])

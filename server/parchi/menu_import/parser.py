@@ -68,6 +68,7 @@ class SheetParser:
         self.sheet = sheet
         self.menu_file = menu_file
         self.indexes = resolve_columns(sheet.header)
+        self.min_cell_count = min(len(row.cells) for row in sheet.rows)
         self.cell_parsers: dict[ImportColumn, Callable[[str], object]] = {
             ImportColumn.NAME: cells.parse_name,
             ImportColumn.PRICE: partial(
@@ -101,6 +102,10 @@ class SheetParser:
             error = CellError(ImportRowCause.EXTRA_CELLS, "is beyond the header's last column")
             self.add_error(row, None, extra_text, error)
             return
+        if split_price := self.find_split_price(row):
+            error = CellError(ImportRowCause.AMBIGUOUS, "may be one price or two cells; write 1250")
+            self.add_error(row, ImportColumn.PRICE, split_price, error)
+            return
 
         error_count = len(self.menu_file.errors)
         name, price, category, is_veg, available = (
@@ -118,6 +123,15 @@ class SheetParser:
             name=name, price=price, category=category, is_veg=is_veg, available=available
         )
         self.menu_file.rows[key] = ImportRow(sheet=self.sheet.name, row=row.number, values=values)
+
+    def find_split_price(self, row: Row) -> str | None:
+        """Return an unquoted price such as 1,250 that gave `row` more cells than another row."""
+        if self.sheet.delimiter != "," or len(row.cells) == self.min_cell_count:
+            return None
+        price_index = self.indexes[ImportColumn.PRICE]
+        parts = row.cells[price_index : price_index + 2]
+        text = ",".join(parts)
+        return text if len(parts) == 2 and cells.has_thousands_comma(text) else None
 
     def parse_cell(self, row: Row, column: ImportColumn) -> Any:
         """Return the cell's value, or None if it is empty or an error was recorded."""

@@ -103,6 +103,20 @@ def test_unquoted_thousands_separator_is_an_error():
     assert parse_errors(build_csv("Thali,1,250,Mains")) == [(2, None, "extraCells")]
 
 
+@pytest.mark.parametrize("row_suffix", ["", ","], ids=["notes omitted", "notes empty"])
+def test_unquoted_thousands_separator_before_an_unused_column_is_an_error(row_suffix):
+    lines = [f"Mains,Dosa,120{row_suffix}", f"Mains,Thali,₹1,250.00{row_suffix}"]
+    content = build_csv(*lines, header="Category,Name,Price,Notes")
+
+    assert parse_errors(content) == [(3, "price", "ambiguous")]
+
+
+def test_numeric_column_may_follow_the_price():
+    content = build_csv("Mains,Dosa,120,", "Mains,Idli,60,250", header="Category,Name,Price,Code")
+
+    assert parse_items(content)[1] == ("Idli", "60.00", "Mains")
+
+
 def test_repeated_item_is_an_error():
     assert parse_errors(build_csv(DOSA_LINE, "DOSA,130,mains")) == [(3, "name", "duplicate")]
 
