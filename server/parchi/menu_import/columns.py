@@ -44,7 +44,8 @@ class Row:
 
 def match_columns(row: Row) -> dict[ImportColumn, list[int]]:
     """Return the indexes of the cells that are the best heading for each column."""
-    keywords = [extract_keyword(UNIT_PATTERN.sub("", cell)) for cell in row.cells[:MAX_COLUMNS]]
+    headings = (cell.replace("_", " ") for cell in row.cells[:MAX_COLUMNS])
+    keywords = [extract_keyword(UNIT_PATTERN.sub("", heading)) for heading in headings]
     matches = {}
     for column, patterns in HEADING_PATTERNS.items():
         for pattern in patterns:

@@ -94,7 +94,9 @@ class SheetParser:
             if heading and index not in self.indexes.values():
                 self.menu_file.ignored_columns.add(heading)
         for row in self.sheet.rows:
-            self.parse_row(row)
+            # A template may number its blank rows.
+            if any(self.get_text(row, column) for column in self.indexes):
+                self.parse_row(row)
 
     def parse_row(self, row: Row) -> None:
         # An unquoted delimiter, as in 1,250, shifts the cells after it.

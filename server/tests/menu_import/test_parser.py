@@ -66,6 +66,8 @@ def test_indian_scripts_are_preserved():
         pytest.param("Item,Item name,Price in Rs,Category\n7,Dosa,120.50,Mains", id="best heading"),
         pytest.param("Menu; 2027\n\nName,Price,Category\nDosa,120.50,Mains", id="title rows"),
         pytest.param("Name,Price,Category\n\n, ,\nDosa,120.50,Mains\n,,\n", id="blank rows"),
+        pytest.param("No,Name,Price,Category\n1,Dosa,120.50,Mains\n2,,,", id="numbered blank row"),
+        pytest.param("item_name,price_inr,category\nDosa,120.50,Mains", id="underscores"),
         pytest.param(",Name,Price,Category,\n,Dosa,120.50,Mains,,", id="blank columns"),
         pytest.param('Name, Price, Category\n Dosa , "120.50",\u00a0Mains', id="padding"),
         pytest.param(
