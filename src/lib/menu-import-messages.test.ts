@@ -38,6 +38,12 @@ test("a file error names the ambiguous columns", () => {
   )
 })
 
+test("a file error names the row with an unclosed quote", () => {
+  const details = { cause: "unclosedQuote", columns: [], row: 7 }
+
+  expect(formatImportFileError({ code: "import_file_invalid", details })).toMatch(/^Row 7 /)
+})
+
 test("an error that is not about the file has no message", () => {
   expect(formatImportFileError({ code: "role_forbidden", details: {} })).toBeUndefined()
 })

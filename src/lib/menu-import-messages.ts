@@ -35,7 +35,7 @@ const FILE_MESSAGES: Partial<Record<ErrorCode, string>> = {
 const fileErrorSchema = z.object({
   code: z.custom<ErrorCode>(),
   details: z
-    .object({ cause: z.string(), columns: z.array(z.string()) })
+    .object({ cause: z.string(), columns: z.array(z.string()), row: z.number().nullish() })
     .optional()
     .catch(undefined),
 })
@@ -50,6 +50,8 @@ export function formatImportFileError(error: unknown): string | undefined {
       return `No column is headed ${columns}. Use an Excel (.xlsx) or CSV file with headings above the items.`
     case "ambiguousColumns":
       return `The columns ${columns} mean the same thing. Keep one of them.`
+    case "unclosedQuote":
+      return `Row ${data.details.row} has a quotation mark (") that is never closed. Close it or remove it.`
     case "noItems":
       return "This file has headings but no items."
     case "tooManyRows":

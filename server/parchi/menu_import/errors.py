@@ -6,10 +6,17 @@ from parchi.menu_import.schemas import ImportFileCause, ImportRowCause
 
 
 class ImportFileError(InvalidInputError):
-    """The file cannot be read as a menu. `columns` names the headings at fault, if any."""
+    """The file cannot be read as a menu. `columns` and `row_number` locate the fault, if known."""
 
-    def __init__(self, cause: ImportFileCause, message: str, columns: Sequence[str] = ()):
-        details = {"cause": cause, "columns": list(columns)}
+    def __init__(
+        self,
+        cause: ImportFileCause,
+        message: str,
+        columns: Sequence[str] = (),
+        *,
+        row_number: int | None = None,
+    ):
+        details = {"cause": cause, "columns": list(columns), "row": row_number}
         super().__init__(ErrorCode.IMPORT_FILE_INVALID, message, field="file", details=details)
 
 

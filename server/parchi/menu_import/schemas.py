@@ -18,6 +18,7 @@ class ImportFileCause(StrEnum):
     """`details.cause` of an import_file_invalid error."""
 
     UNREADABLE = "unreadable"
+    UNCLOSED_QUOTE = "unclosedQuote"
     MISSING_COLUMNS = "missingColumns"
     AMBIGUOUS_COLUMNS = "ambiguousColumns"
     NO_ITEMS = "noItems"

@@ -2,6 +2,7 @@
 
 import csv
 import io
+from collections import deque
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
@@ -54,14 +55,29 @@ def read_csv(content: bytes) -> Sheet:
         message = "file is neither XLSX nor text in UTF-8, UTF-16 or Windows-1252"
         raise ImportFileError(ImportFileCause.UNREADABLE, message)
 
+    text = str(decoded)
+
     def read_rows(delimiter: str) -> Iterator[Row]:
-        lines = io.StringIO(str(decoded), newline="")
-        return convert_rows(csv.reader(lines, delimiter=delimiter, skipinitialspace=True))
+        return convert_rows(read_csv_records(text, delimiter))
 
     headers = {delimiter: find_header(read_rows(delimiter)) for delimiter in CSV_DELIMITERS}
     delimiter, header = min(headers.items(), key=lambda item: count_missing_columns(item[1]))
     rows = collect_item_rows(header, read_rows(delimiter), limits.MAX_ITEM_ROWS)
+    if rows:
+        check_quotes_closed(text, delimiter, last_row_number=rows[-1].number)
     return Sheet(name=None, delimiter=delimiter, header=header, rows=rows)
+
+
+def read_csv_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+
+
+def check_quotes_closed(text: str, delimiter: str, *, last_row_number: int) -> None:
+    """An unclosed quote makes every later line, even an appended blank one, part of its cell."""
+    [last_record] = deque(read_csv_records(text + "\n\n", delimiter), maxlen=1)
+    if last_record:
+        message = f"row {last_row_number}: a cell has an opening quote but no closing quote"
+        raise ImportFileError(ImportFileCause.UNCLOSED_QUOTE, message, row_number=last_row_number)
 
 
 def read_workbook(content: bytes) -> list[Sheet]:

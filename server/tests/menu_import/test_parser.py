@@ -145,6 +145,18 @@ def test_two_price_columns_are_ambiguous():
     assert get_file_error_details(content)["columns"] == ["Price (half)", "Price (full)"]
 
 
+def test_unclosed_quote_is_reported_with_its_row():
+    content = build_csv('Tea,20,Drinks,"Hot', DOSA_LINE, header="Name,Price,Category,Notes")
+
+    details = get_file_error_details(content)
+
+    assert (details["cause"], details["row"]) == ("unclosedQuote", 2)
+
+
+def test_inch_mark_is_not_an_unclosed_quote():
+    assert parse_items(build_csv('12" Pizza,300,Mains')) == [('12" Pizza', "300.00", "Mains")]
+
+
 def test_header_without_rows_is_rejected():
     assert get_file_error_details(build_csv())["cause"] == "noItems"
 
