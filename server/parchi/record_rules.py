@@ -1,4 +1,4 @@
-"""Name and count rules for the records that an owner creates."""
+"""Name and count rules for the records that users create."""
 
 import unicodedata
 from collections.abc import Iterable
@@ -26,7 +26,7 @@ def check_name_unique(name: str, other_names: Iterable[str], *, field: str) -> N
 def check_record_count(record_count: int, max_count: int, *, field: str) -> None:
     """`record_count` includes the records that the request adds."""
     if record_count > max_count:
-        message = f"record_count={record_count} exceeds the outlet's limit={max_count}"
+        message = f"record_count={record_count} exceeds limit={max_count}"
         raise InvalidInputError(
             ErrorCode.LIMIT_EXCEEDED, message, field=field, details={"limit": max_count}
         )

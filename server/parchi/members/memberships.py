@@ -19,6 +19,7 @@ from parchi.outlets.schemas import (
     MemberStatus,
 )
 from parchi.outlets.service import find_outlet_id, generate_join_code
+from parchi.record_rules import check_record_count
 
 MAX_OUTLETS_PER_USER = 250
 MAX_MEMBERS_PER_OUTLET = 500
@@ -77,7 +78,7 @@ def join_outlet(outlet_id: UUID, user: User, display_name: str | None) -> Member
         return member
 
     check_outlet_limit(user, field="code")
-    check_member_limit(outlet_id)
+    check_record_count(len(list_members(outlet_id)) + 1, MAX_MEMBERS_PER_OUTLET, field="code")
     if member is None:
         member = add_pending_member(outlet_id, user, display_name)
     else:
@@ -101,12 +102,4 @@ def add_pending_member(outlet_id: UUID, user: User, display_name: str | None) ->
 
 
 def check_outlet_limit(user: User, *, field: str) -> None:
-    if len(list_memberships(user.id)) >= MAX_OUTLETS_PER_USER:
-        message = f"a user belongs to at most {MAX_OUTLETS_PER_USER} outlets"
-        raise InvalidInputError(ErrorCode.LIMIT_EXCEEDED, message, field=field)
-
-
-def check_member_limit(outlet_id: UUID) -> None:
-    if len(list_members(outlet_id)) >= MAX_MEMBERS_PER_OUTLET:
-        message = f"an outlet has at most {MAX_MEMBERS_PER_OUTLET} members"
-        raise InvalidInputError(ErrorCode.LIMIT_EXCEEDED, message, field="code")
+    check_record_count(len(list_memberships(user.id)) + 1, MAX_OUTLETS_PER_USER, field=field)
