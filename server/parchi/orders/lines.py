@@ -73,6 +73,9 @@ def save_lines(
         if request.id in lines:
             check_line_in_order(lines[request.id], order)
             check_line_version(lines[request.id], request.expected_version)
+        elif request.expected_version is not None:
+            message = f"line_id={request.id} was deleted after version={request.expected_version}"
+            raise ConflictError(ErrorCode.VERSION_CONFLICT, message, {"lineIds": [request.id]})
 
     items = menu_rules.load_menu_items(requests)
     groups = menu_rules.load_option_groups(requests, items)

@@ -10,7 +10,6 @@ from parchi.extensions import db
 from parchi.outlets.write_log import WriteLogEntry
 from parchi.request import IDEMPOTENCY_KEY_HEADER
 
-
 STORED_RESPONSE_QUERY = select(
     WriteLogEntry.request_hash, WriteLogEntry.response_status, WriteLogEntry.response_body
 ).where(

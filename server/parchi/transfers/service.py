@@ -32,9 +32,11 @@ def move_order(order_id: UUID, request: MoveOrderRequest) -> Order:
     states.check_base_cursor(order, request.base_cursor)
     if order.table_id == request.table_id and order.parent_order_id is None:
         return order
+    if not order.lines:
+        raise ConflictError(ErrorCode.ORDER_EMPTY, f"order_id={order.id} has no lines to move")
 
     source_table = order.table
-    table = get_destination_table(request)
+    table = reserve_destination_table(request)
     target = find_main_table_order(table.id)
     lines = list(order.lines)
     if target is not None and target.lines:
@@ -42,6 +44,8 @@ def move_order(order_id: UUID, request: MoveOrderRequest) -> Order:
     else:
         if target is not None:
             alias_order(target, order)
+            # Writes that were queued for the replaced order belong to another party.
+            order.min_base_cursor = get_write_cursor()
         relocate_order(order, table)
         target = order
 
@@ -59,7 +63,7 @@ def move_lines(order_id: UUID, request: MoveLinesRequest) -> Order:
     order = get_order(order_id)
     if is_whole_order(order, request.lines):
         return move_order(order_id, request)
-    table = get_destination_table(request)
+    table = reserve_destination_table(request)
     target = find_main_table_order(table.id) or add_order(uuid4(), table=table)
     if target is order:
         message = f"order_id={order.id} is already on table_id={table.id}"
@@ -83,15 +87,19 @@ def split_order(order_id: UUID, request: SplitOrderRequest) -> Order:
     transfer_selection(order, child, request.lines, request.base_cursor)
     # The sale stays with the table's waiter, whoever splits the bill.
     child.waiter_id, child.waiter_name = order.waiter_id, order.waiter_name
+    child.opened_at = order.opened_at
     return child
 
 
-def get_destination_table(request: MoveOrderRequest) -> Table:
+def reserve_destination_table(request: MoveOrderRequest) -> Table:
     table = get_outlet_record(Table, request.table_id)
     states.check_base_cursor(table, request.base_cursor)
     if table.state is not TableState.FREE and not request.allow_merge:
         message = f"table_id={table.id} has state={table.state} and allow_merge=false"
         raise ConflictError(ErrorCode.TABLE_HAS_ORDER, message)
+    if table.state is TableState.FREE:
+        # An order that a device queued for the free table belongs to another party.
+        table.min_base_cursor = get_write_cursor()
     return table
 
 

@@ -125,3 +125,13 @@ def test_line_count_is_limited(waiter, order, dosa):
     lines = [build_line(dosa) for _ in range(limits.MAX_LINES_PER_ORDER)]
 
     assert read_error(waiter.post_kot(order, lines)) == (422, "limit_exceeded")
+
+
+def test_line_deleted_by_its_owner_cannot_be_sent_by_another_device(
+    waiter, second_waiter, order, line
+):
+    delete_line(waiter, order, line)
+
+    response = second_waiter.post_kot(order, [line | {"expectedVersion": order["version"]}])
+
+    assert read_error(response) == (409, "version_conflict")

@@ -75,3 +75,18 @@ def test_merge_can_be_disallowed(waiter, order, target_order, second_table):
     response = post_move(waiter, order, second_table, allowMerge=False)
 
     assert read_error(response) == (409, "table_has_order")
+
+
+def test_queued_order_for_destination_table_is_stale(waiter, second_waiter, order, second_table):
+    post_move(waiter, order, second_table)
+
+    response = second_waiter.post_order(second_table, baseCursor=order["version"])
+
+    assert read_error(response) == (409, "stale_write")
+
+
+def test_order_without_lines_cannot_be_moved(waiter, table, second_table):
+    assert read_error(post_move(waiter, waiter.open_order(table), second_table)) == (
+        409,
+        "order_empty",
+    )

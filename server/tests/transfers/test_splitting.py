@@ -39,3 +39,7 @@ def test_moving_child_to_its_own_table_rejoins_main_order(waiter, order, table):
 
     [active_order] = waiter.get("/orders").json["items"]
     assert sum(line["qty"] for line in active_order["lines"]) == 3
+
+
+def test_child_order_keeps_the_opening_time(waiter, order):
+    assert post_split(waiter, order, 1).json["openedAt"] == order["openedAt"]
