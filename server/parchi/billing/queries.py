@@ -16,6 +16,7 @@ from parchi.error_codes import ErrorCode
 from parchi.errors import ForbiddenError
 from parchi.extensions import db
 from parchi.outlets.access import (
+    get_current_device_id,
     get_current_member,
     get_current_outlet,
     get_outlet_record,
@@ -42,9 +43,12 @@ def get_order_bill(order_id: UUID) -> Bill:
 
 
 def get_visible_bill(bill_id: UUID) -> Bill:
-    """Return a bill that is live or whose business date the current member may read."""
+    """Return a bill that is live, claimed by this device, or of a date that the member may read."""
     bill = get_outlet_record(Bill, bill_id)
-    if bill.live_until is not None and bill.live_until <= get_current_time():
+    is_live = bill.live_until is None or bill.live_until > get_current_time()
+    # A device that goes offline after printing may report its result on a later date.
+    claiming_device_ids = [job.claim.device_id for job in bill.print_jobs if job.claim]
+    if not is_live and get_current_device_id() not in claiming_device_ids:
         check_date_visible(bill.business_date)
     return bill
 

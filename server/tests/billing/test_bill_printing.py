@@ -1,7 +1,7 @@
 import pytest
 
 from tests.billing.dates import NEXT_LUNCH_TIME
-from tests.support.billing import create_bill, void_bill
+from tests.support.billing import create_bill, settle_bill, void_bill
 from tests.support.client import read_error, read_success
 
 
@@ -56,6 +56,22 @@ def test_void_discards_unprinted_jobs(owner, bill):
     report_result(owner, bill, "failed")
 
     assert void_bill(owner, bill)["printJobs"] == []
+
+
+@pytest.mark.parametrize("action", ["claim-print", "print-results", "reprint"])
+def test_waiter_cannot_read_an_earlier_bill_by_printing_it(clock, waiter, settled_bill, action):
+    clock.move_to(NEXT_LUNCH_TIME)
+
+    response = waiter.post(f"/bills/{settled_bill['id']}/{action}", {"results": []})
+
+    assert read_error(response) == (403, "role_forbidden")
+
+
+def test_waiter_can_report_own_attempt_on_a_later_date(clock, waiter, dosa):
+    bill = settle_bill(waiter, create_bill(waiter, dosa, claimPrint=True))
+    clock.move_to(NEXT_LUNCH_TIME)
+
+    assert report_result(waiter, bill, "printed")["printStatus"] == "printed"
 
 
 def test_reprint_returns_an_old_bill_to_the_snapshot(clock, counter, settled_bill):
