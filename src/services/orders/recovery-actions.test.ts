@@ -90,6 +90,21 @@ describe("sending as a new order", () => {
     expect(listKots()).toMatchObject([{ kind: "new" }, { kind: "cancel", tableLabel: "T2" }])
   })
 
+  test("leaves the cancellation of a settled line in Needs attention", async () => {
+    const { waiter, setOrderStatus } = await openRestaurant()
+    const { orderId, lineId } = await sendItem(waiter, dosa)
+    await waiter.goOffline()
+    await sendItem(waiter, tea, { orderId })
+    await waiter.services.orders.cancelLine(orderId, lineId, { qty: 1, reason: "Too slow" })
+    setOrderStatus(orderId, "settled")
+    await reconnect(waiter)
+
+    await waiter.services.recovery.sendAsNewOrder(getRejectionId(waiter), otherTable.id)
+    await advanceTime()
+
+    expect(waiter.getState().rejectedWrites).toMatchObject([{ write: { kind: "cancelLine" } }])
+  })
+
   test("sends a line that was left unsent in a cancelled order", async () => {
     const { waiter, setOrderStatus, listKots } = await openRestaurant()
     const { orderId } = await addItem(waiter, tea)

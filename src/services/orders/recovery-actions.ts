@@ -47,7 +47,9 @@ export async function sendAsNewOrder(
 
   const movedEntries = rejection.entries.flatMap((entry) => {
     const write = moveWrite(entry.write)
-    return write ? resetEntry(runtime, { ...entry, write, orderSummary }) : []
+    if (write) return resetEntry(runtime, { ...entry, write, orderSummary })
+    // This cancellation stays with the old order, where its refusal is a separate decision.
+    return entry.write.kind === "cancelLine" ? { ...entry, rejectionCode: null } : []
   })
   const createOrder: Write = { kind: "createOrder", orderId, tableId, customerName }
   const orderEntry = runtime.queue.createEntry(createOrder, orderSummary)
