@@ -7,6 +7,7 @@ import {
   openRestaurant,
   otherTable,
   reconnect,
+  SEND_KOT_ROUTE,
   sendItem,
   sendKot,
   table,
@@ -117,6 +118,26 @@ describe("sending as a new order", () => {
     await advanceTime()
 
     expect(listKots()).toMatchObject([{ lines: [{ name: "Tea" }] }])
+  })
+
+  test("sends that line once when two devices recover it", async () => {
+    const { waiter, addDevice, setOrderStatus, listKots } = await openRestaurant()
+    const counter = await addDevice("counter")
+    const { orderId } = await addItem(waiter, tea)
+    await waiter.goOffline()
+    await sendKot(waiter, orderId)
+    counter.link.failNextRequests(SEND_KOT_ROUTE, "loseRequest")
+    await sendKot(counter, orderId)
+    setOrderStatus(orderId, "cancelled")
+    await reconnect(waiter)
+    await advanceTime(60_000)
+
+    for (const device of [waiter, counter]) {
+      await device.services.recovery.sendAsNewOrder(getRejectionId(device), null)
+      await advanceTime()
+    }
+
+    expect(listKots()).toHaveLength(1)
   })
 })
 

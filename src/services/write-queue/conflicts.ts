@@ -88,15 +88,22 @@ function resolveKotConflict(write: WriteOfKind<"sendKot">, conflict: Conflict): 
   return { resubmitted, rejected: refusedPart }
 }
 
-/** A line that was left unsent in a closed order cannot be reused, so it is added again. */
+/** A line that was left unsent in a closed order cannot be reused, so a copy replaces it. */
 function followMovedLines(write: WriteOfKind<"saveLine" | "sendKot">, conflict: Conflict): Write {
-  const order = conflict.orders[detailsSchema.parse(conflict.error.details).orderId]
+  const { orderId } = detailsSchema.parse(conflict.error.details)
+  const order = conflict.orders[orderId]
   if (order && isOrderActive(order)) return { ...write, orderId: order.id }
   return mapWriteLines(write, (line) => ({
     ...line,
-    id: conflict.createUuid(),
+    id: deriveCopyId(line.id, orderId),
     expectedVersion: null,
   }))
+}
+
+/** Every device derives the same UUID, so the server refuses to send a second device's copy. */
+function deriveCopyId(lineId: string, closedOrderId: string): string {
+  const middleIndex = lineId.length / 2
+  return lineId.slice(0, middleIndex) + closedOrderId.slice(middleIndex)
 }
 
 function isSentUnchanged({ id, qty, note }: DraftLine, orders: ById<Order>): boolean {
