@@ -2,6 +2,14 @@ const { notifyManager, timeoutManager } = require("@tanstack/react-query")
 const { act, configure } = require("@testing-library/react-native")
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"))
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+)
+
+// A test presses one button twice within the interval of a double tap, for example to retry.
+jest.mock("@/hooks/use-double-tap-guard", () => ({
+  useDoubleTapGuard: (onPress) => () => onPress(),
+}))
 
 // Jest performs no layout, so FlashList would measure an empty viewport and render no rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

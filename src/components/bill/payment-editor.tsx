@@ -3,7 +3,8 @@ import { useFieldArray, useWatch } from "react-hook-form"
 import { View } from "react-native"
 
 import { EqualShares } from "@/components/bill/equal-shares"
-import { PaymentModeButtons } from "@/components/bill/payment-mode-buttons"
+import { PaymentModeButton } from "@/components/bill/payment-mode-button"
+import { PAYMENT_MODE_OPTIONS } from "@/components/bill/payment-mode-options"
 import { PaymentRow } from "@/components/bill/payment-row"
 import { PaymentShortcuts } from "@/components/bill/payment-shortcuts"
 import { Button } from "@/components/ui/button"
@@ -74,10 +75,17 @@ export function PaymentEditor({ form, total, billNumber, onRowAdded }: PaymentEd
           onChange={(count) => setValue("shareCount", count)}
         />
       )}
-      <PaymentModeButtons
-        isDisabled={total === null || fields.length >= MAX_PAYMENTS_PER_BILL}
-        onSelect={addPayment}
-      />
+      <View className="flex-row gap-2">
+        {PAYMENT_MODE_OPTIONS.map(({ value, label, icon }) => (
+          <PaymentModeButton
+            key={value}
+            label={label}
+            icon={icon}
+            isDisabled={total === null || fields.length >= MAX_PAYMENTS_PER_BILL}
+            onPress={() => addPayment(value)}
+          />
+        ))}
+      </View>
       {fields.map((field, index) => {
         const payment = payments[index] ?? field
         return (
