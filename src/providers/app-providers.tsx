@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from "react"
+import { KeyboardProvider } from "react-native-keyboard-controller"
 
 import type { Adapters } from "@/adapters/types"
 import { AdaptersProvider } from "@/providers/adapters-provider"
@@ -12,7 +13,9 @@ export function AppProviders({ adapters, services, children }: AppProvidersProps
   return (
     <AdaptersProvider adapters={adapters}>
       <ServicesProvider services={services}>
-        <QueryProvider>{children}</QueryProvider>
+        <QueryProvider>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </QueryProvider>
       </ServicesProvider>
     </AdaptersProvider>
   )

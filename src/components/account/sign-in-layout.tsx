@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react"
-import { Image, KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { Image, ScrollView, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { SafeAreaView } from "react-native-safe-area-context"
 
 import { Text } from "@/components/ui/text"

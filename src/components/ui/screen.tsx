@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { type PropsWithChildren, type ReactNode, type Ref, use } from "react"
-import { KeyboardAvoidingView, ScrollView, View } from "react-native"
+import { ScrollView, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { ScreenHeader, type ScreenHeaderProps } from "@/components/ui/screen-header"

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from "react"
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native"
+import { Keyboard, Pressable, ScrollView, View } from "react-native"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -35,7 +36,7 @@ export function Sheet({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false)
   const requestClose = () => (hasUnsavedChanges ? setIsConfirmingClose(true) : onClose())
   useAndroidBack(requestClose)
-  // KeyboardAvoidingView does not notice a keyboard that was open before it mounted.
+  // A field behind the sheet would otherwise keep the focus.
   useLayoutEffect(() => Keyboard.dismiss(), [])
 
   return (
@@ -46,7 +47,12 @@ export function Sheet({
           onAccessibilityEscape={requestClose}
           className="absolute inset-0 bg-backdrop"
         >
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top }}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard covers the bottom inset, so it may cover the padding for it too.
+            keyboardVerticalOffset={-insets.bottom}
+            style={{ flex: 1, paddingTop: insets.top }}
+          >
             <Pressable
               accessible={false}
               tabIndex={-1}
