@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import { Menu } from "react-native-paper"
 
 import { Icon, type IconName } from "@/components/ui/icon"
@@ -24,6 +24,8 @@ function getItemColor(item: OverflowMenuItem): ColorToken {
 export function OverflowMenu({ items, label = "More actions" }: OverflowMenuProps) {
   const colors = useThemeColors()
   const [isOpen, setIsOpen] = useState(false)
+  // Paper stops handling Android's back key when `onDismiss` changes identity.
+  const closeMenu = useCallback(() => setIsOpen(false), [])
   const anchor = (
     <IconButton icon="ellipsis-vertical" label={label} onPress={() => setIsOpen(true)} />
   )
@@ -32,7 +34,7 @@ export function OverflowMenu({ items, label = "More actions" }: OverflowMenuProp
   if (!isOpen) return anchor
 
   return (
-    <Menu visible anchor={anchor} anchorPosition="bottom" onDismiss={() => setIsOpen(false)}>
+    <Menu visible anchor={anchor} anchorPosition="bottom" onDismiss={closeMenu}>
       {items.map((item) => (
         <Menu.Item
           key={item.label}
@@ -41,7 +43,7 @@ export function OverflowMenu({ items, label = "More actions" }: OverflowMenuProp
           titleStyle={{ color: colors[getItemColor(item)] }}
           leadingIcon={() => <Icon name={item.icon} size={22} color={getItemColor(item)} />}
           onPress={() => {
-            setIsOpen(false)
+            closeMenu()
             item.onPress()
           }}
         />
