@@ -27,7 +27,11 @@ export function FieldFrame({
       {!isLabelHidden && <Text className="font-semibold text-sm">{label}</Text>}
       {children}
       {errorMessage ? (
-        <Text role="alert" className="font-medium text-sm text-on-danger">
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          className="font-medium text-sm text-on-danger"
+        >
           {errorMessage}
         </Text>
       ) : (

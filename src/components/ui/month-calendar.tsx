@@ -67,7 +67,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
           label="Previous month"
           onPress={() => setMonthStart(addMonthsToDate(monthStart, -1))}
         />
-        <Text aria-live="polite" className="font-semibold">
+        <Text accessibilityLiveRegion="polite" className="font-semibold">
           {formatDate(monthStart, "MMMM yyyy")}
         </Text>
         <IconButton

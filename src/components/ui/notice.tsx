@@ -23,6 +23,7 @@ export function Notice({ message, tone = "danger", icon, action }: NoticeProps) 
       <Icon name={icon ?? (isError ? "alert-circle" : "information-circle")} color={color} />
       <Text
         role={isError ? "alert" : undefined}
+        accessibilityLiveRegion="polite"
         className={`flex-1 py-3 font-medium text-sm ${textClassName}`}
       >
         {message}

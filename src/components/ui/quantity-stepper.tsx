@@ -31,7 +31,10 @@ export function QuantityStepper({
         isDisabled={isDisabled || value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text aria-live="polite" className="min-w-5 text-center font-bold text-on-secondary">
+      <Text
+        accessibilityLiveRegion="polite"
+        className="min-w-5 text-center font-bold text-on-secondary"
+      >
         {value}
       </Text>
       <IconButton

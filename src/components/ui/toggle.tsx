@@ -14,7 +14,8 @@ export function Toggle({ label, value, onChange, isDisabled = false }: TogglePro
   const colors = useThemeColors()
   return (
     <Switch
-      aria-label={label}
+      // React Native's Switch ignores `aria-label`.
+      accessibilityLabel={label}
       color={colors.primary}
       hitSlop={12}
       value={value}
