@@ -20,7 +20,7 @@ export function useReadyAlerts(): void {
       if (!isFoodReady(kot) || ![kot.createdBy, waiterId].includes(memberId)) return
       haptics.signalAlert()
       const title = `${formatKotTitle(kot)} is ready`
-      showToast({ type: "success", title, message: formatKotLines(kot) })
+      showToast({ type: "info", title, message: formatKotLines(kot) })
     }
 
     events.on("kotReady", announceReadyKot)
