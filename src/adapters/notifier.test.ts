@@ -6,12 +6,14 @@ import {
 
 import { createNotifier } from "@/adapters/notifier"
 
-const mockAndroid = { channelIds: new Set<string>(), doesUserAllow: true }
+const mockAndroid = { channelIds: new Set<string>(), titlesById: new Map(), doesUserAllow: true }
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(({ identifier = Symbol(), content }) =>
+    mockAndroid.titlesById.set(identifier, content.title),
+  ),
   setNotificationChannelAsync: async (id: string) => mockAndroid.channelIds.add(id),
   // Android 13 shows no prompt to an app without a channel.
   requestPermissionsAsync: async () => ({
@@ -21,6 +23,7 @@ jest.mock("expo-notifications", () => ({
 
 beforeEach(() => {
   mockAndroid.channelIds.clear()
+  mockAndroid.titlesById.clear()
   mockAndroid.doesUserAllow = true
 })
 
@@ -40,7 +43,18 @@ test("a notification uses a channel that exists", async () => {
   await createNotifier().showNotification(content)
 
   const [channelId] = mockAndroid.channelIds
-  expect(scheduleNotificationAsync).toHaveBeenLastCalledWith({ content, trigger: { channelId } })
+  expect(scheduleNotificationAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ content, trigger: { channelId } }),
+  )
+})
+
+test("a notification replaces the previous one", async () => {
+  const notifier = createNotifier()
+
+  await notifier.showNotification({ title: "KOT 7", body: "Table T1" })
+  await notifier.showNotification({ title: "KOT 8", body: "Table T2" })
+
+  expect([...mockAndroid.titlesById.values()]).toEqual(["KOT 8"])
 })
 
 test("a notification is shown in the foreground", async () => {

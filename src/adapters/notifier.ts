@@ -3,11 +3,13 @@ import * as Notifications from "expo-notifications"
 import type { Notifier } from "@/adapters/types"
 
 const CHANNEL_ID = "orders"
+// Android drops new notifications once an app has about 50 showing, so each replaces the last.
+const NOTIFICATION_ID = "latest-kots"
 
 /** Does nothing on iOS, and nothing on Android once the channel exists. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "New KOTs and ready orders",
+    name: "New KOTs",
     importance: Notifications.AndroidImportance.HIGH,
   })
 }
@@ -34,7 +36,11 @@ export function createNotifier(): Notifier {
 
     async showNotification(content) {
       await createChannel()
-      await Notifications.scheduleNotificationAsync({ content, trigger: { channelId: CHANNEL_ID } })
+      await Notifications.scheduleNotificationAsync({
+        identifier: NOTIFICATION_ID,
+        content,
+        trigger: { channelId: CHANNEL_ID },
+      })
     },
   }
 }
