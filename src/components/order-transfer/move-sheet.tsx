@@ -5,10 +5,10 @@ import type { LineSelection } from "@/components/order-transfer/line-selection-s
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { Notice } from "@/components/ui/notice"
 import { Sheet } from "@/components/ui/sheet"
-import { useBaseCursor } from "@/hooks/use-base-cursor"
 import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useServices } from "@/providers/services-provider"
 import { showToast } from "@/providers/toast"
+import { isRefusal } from "@/services/api/errors"
 import type { OrderView, TableView } from "@/store/views"
 
 type MoveSheetProps = {
@@ -19,13 +19,18 @@ type MoveSheetProps = {
   onClose(): void
 }
 
+/** A table as the user saw it when choosing it, and the cursor at that time. */
+type MoveTarget = TableView & { baseCursor: number }
+
 export function MoveSheet({ order, lines, onMoved, onClose }: MoveSheetProps) {
-  const { directWrites, orders } = useServices()
-  const baseCursor = useBaseCursor()
-  const [unconfirmedTarget, setUnconfirmedTarget] = useState<TableView>()
+  const { directWrites, orders, outletStore } = useServices()
+  const [unconfirmedTarget, setUnconfirmedTarget] = useState<MoveTarget>()
+  const [requestedTarget, setRequestedTarget] = useState<MoveTarget>()
 
   const move = useDirectWrite(
-    async ({ table, state }: TableView) => {
+    async (target: MoveTarget) => {
+      const { table, state, baseCursor } = target
+      setRequestedTarget(target)
       await orders.waitUntilSynced(order.id)
       const path = { order_id: order.id }
       const body = { tableId: table.id, allowMerge: state !== "free", baseCursor }
@@ -52,7 +57,14 @@ export function MoveSheet({ order, lines, onMoved, onClose }: MoveSheetProps) {
     ].flat()
   }
 
-  function selectTable(target: TableView) {
+  function selectTable(tableView: TableView) {
+    // Only an identical request reuses the Idempotency-Key, which stops items from moving twice.
+    const isOutcomeUnknown = move.error !== null && !isRefusal(move.error)
+    if (isOutcomeUnknown && requestedTarget?.table.id === tableView.table.id) {
+      return move.run(requestedTarget)
+    }
+
+    const target = { ...tableView, baseCursor: outletStore.getState().cursor }
     if (listConsequences(target).length > 0) setUnconfirmedTarget(target)
     else move.run(target)
   }
