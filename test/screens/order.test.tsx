@@ -170,3 +170,17 @@ test("declining to void the bill leaves a billed order unchanged", async () => {
 
   expect(await screen.findByText("Billed · ₹240")).toBeOnTheScreen()
 })
+
+test("the screen of a settled order does not show the table's next party", async () => {
+  const order = buildDosaOrder({ kotId: randomUUID() })
+  const { server } = await openOrder(order)
+
+  await act(async () =>
+    server.publish(
+      { ...order, status: "settled", closedAt: new Date().toISOString() },
+      buildDosaOrder({ kotId: randomUUID() }),
+    ),
+  )
+
+  expect(await screen.findByText("This order is closed")).toBeOnTheScreen()
+})

@@ -1,5 +1,6 @@
-import { router, useLocalSearchParams } from "expo-router"
-import { useState } from "react"
+import type { NavigationProp } from "@react-navigation/native"
+import { router, useLocalSearchParams, useNavigation } from "expo-router"
+import { useEffect } from "react"
 
 import { ClosedOrderScreen } from "@/components/order/closed-order-screen"
 import { OrderScreen } from "@/components/order/order-screen"
@@ -17,10 +18,18 @@ export default function OrderRoute() {
   const order = useOutletStore(
     (state) => selectOrderView(state, id) ?? state.tableViews[tableId ?? ""]?.orders[0],
   )
-  // The store forgets a closed order after a few minutes; its id must not start a new one.
-  const [wasClosed, setWasClosed] = useState(false)
-  if (order && !isOrderActive(order) && !wasClosed) setWasClosed(true)
-  if (wasClosed || (!order && !type)) return <ClosedOrderScreen />
+  const savedOrderId = useOutletStore((state) => state.orders[order?.id ?? ""]?.id)
+  const navigation = useNavigation<NavigationProp<{ order: OrderParams }>>()
+
+  // Once saved, the order is identified by its id alone. Its table may later seat another party.
+  useEffect(() => {
+    if (!savedOrderId || !type) return
+    navigation.setParams({ id: savedOrderId, type: undefined, tableId: undefined })
+  }, [navigation, savedOrderId, type])
+
+  // The store forgets a closed order after a few minutes.
+  const isClosed = order ? !isOrderActive(order) : !type
+  if (isClosed) return <ClosedOrderScreen />
 
   return (
     <OrderScreen
