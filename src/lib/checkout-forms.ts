@@ -13,7 +13,7 @@ import {
 } from "@/lib/form-rules"
 import { toDecimalString } from "@/lib/money"
 import { PAYMENT_MODE_LABELS } from "@/lib/payment-modes"
-import type { PaymentMode } from "@/lib/records"
+import type { Bill, PaymentMode } from "@/lib/records"
 
 export const paymentModeRule = z.enum(
   Object.keys(PAYMENT_MODE_LABELS) as PaymentMode[],
@@ -61,6 +61,10 @@ export type PaymentFormOutput = z.output<typeof paymentFormSchema>
 export type PaymentRowValues = PaymentFormValues["payments"][number]
 
 export type CheckoutDraft = PaymentFormValues & { discount: Discount | null; customer: Customer }
+
+export function hasDiscount(bill: Bill, { unit, value }: Discount): boolean {
+  return Number(unit === "percent" ? bill.discountPercent : bill.discount) === Number(value)
+}
 
 export function toDiscountFields(discount: Discount | null) {
   if (!discount) return {}

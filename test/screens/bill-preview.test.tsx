@@ -57,6 +57,29 @@ test("generates with the discount and the total that were shown", async () => {
   ])
 })
 
+describe("when another device generates the bill", () => {
+  async function receiveBillAfterDiscount(discountPercent: string | null) {
+    const server = createBillingServer()
+    await openPreview(server)
+    await submitPercentDiscount("10")
+    await screen.findByText("Edit discount")
+    await act(async () => server.generateBill({ discountPercent }))
+    await screen.findByText("Bill 1")
+  }
+
+  test("warns that it lacks the discount entered here", async () => {
+    await receiveBillAfterDiscount(null)
+
+    expect(screen.getByText(/without the discount/)).toBeOnTheScreen()
+  })
+
+  test("does not warn if it has the same discount", async () => {
+    await receiveBillAfterDiscount("10.00")
+
+    expect(screen.queryByText(/without the discount/)).toBeNull()
+  })
+})
+
 test("keeps a refused discount in its field, with the reason", async () => {
   const server = createBillingServer()
   await openPreview(server)

@@ -15,7 +15,7 @@ import { Screen } from "@/components/ui/screen"
 import { useBillPreview } from "@/hooks/use-bill-preview"
 import { useCheckoutDraft } from "@/hooks/use-checkout-draft"
 import { useOutletStore } from "@/hooks/use-stores"
-import type { CheckoutDraft } from "@/lib/checkout-forms"
+import { type CheckoutDraft, hasDiscount } from "@/lib/checkout-forms"
 import { toMinorUnits } from "@/lib/money"
 import { formatOrderTitle } from "@/lib/order-title"
 import { selectOrderBill } from "@/store/selectors"
@@ -23,6 +23,8 @@ import type { OrderView } from "@/store/views"
 
 const SETTLED_ELSEWHERE_MESSAGE =
   "This bill was settled on another device. The payments entered here weren't recorded."
+const MISSING_DISCOUNT_MESSAGE =
+  "This bill was generated without the discount entered here. To apply it, the owner voids the bill."
 
 type CheckoutScreenProps = { order: OrderView; initialDraft: CheckoutDraft }
 
@@ -67,6 +69,9 @@ export function CheckoutScreen({ order, initialDraft }: CheckoutScreenProps) {
       scrollViewRef={scrollViewRef}
       footer={<CheckoutFooter checkout={checkout} total={total} acceptsPayment={acceptsPayment} />}
     >
+      {bill && draft.discount && !hasDiscount(bill, draft.discount) && (
+        <Notice tone="warning" message={MISSING_DISCOUNT_MESSAGE} />
+      )}
       {bill ? (
         <BillSummary amounts={bill} format={bill.header} isCollapsible>
           <BillPrintStatus bill={bill} />
