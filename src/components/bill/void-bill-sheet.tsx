@@ -42,9 +42,7 @@ export function VoidBillSheet({ bill, kind, onClose }: VoidBillSheetProps) {
       subtitle={describeEffect(bill, kind, lastClosedBusinessDate)}
       suggestions={suggestions}
       confirmLabel={`${verb} bill`}
-      isLoading={voidAction.isPending}
-      isDisabled={voidAction.isDisabled}
-      errorMessage={voidAction.errorMessage}
+      action={voidAction}
       onConfirm={voidAction.run}
       onClose={onClose}
     />

@@ -2,8 +2,8 @@ import {
   type LineSelection,
   LineSelectionSheet,
 } from "@/components/order-transfer/line-selection-sheet"
-import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
+import { SubmitButton } from "@/components/ui/submit-button"
 import { useBaseCursor } from "@/hooks/use-base-cursor"
 import { useDirectWrite } from "@/hooks/use-direct-write"
 import { formatCount } from "@/lib/formatters"
@@ -43,11 +43,11 @@ export function SplitSheet({ order, onSplit, onClose }: SplitSheetProps) {
           {itemCount === totalItemCount && (
             <Notice tone="warning" message="Leave at least one item on this bill." />
           )}
-          <Notice message={split.errorMessage} />
-          <Button
+
+          <SubmitButton
             label={`Split off ${formatCount(itemCount, "item")}`}
-            isLoading={split.isPending}
-            isDisabled={split.isDisabled || itemCount === 0 || itemCount === totalItemCount}
+            action={split}
+            isDisabled={itemCount === 0 || itemCount === totalItemCount}
             onPress={() => split.run(selections)}
           />
         </>

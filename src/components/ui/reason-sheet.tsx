@@ -3,11 +3,10 @@ import type { PropsWithChildren } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { z } from "zod"
 
-import { Button } from "@/components/ui/button"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { Notice } from "@/components/ui/notice"
 import { RadioChips } from "@/components/ui/radio-chips"
 import { Sheet } from "@/components/ui/sheet"
+import { type ActionState, SubmitButton } from "@/components/ui/submit-button"
 import { reasonRule } from "@/lib/form-rules"
 
 const reasonFormSchema = z.object({ reason: reasonRule })
@@ -18,9 +17,8 @@ type ReasonSheetProps = PropsWithChildren<{
   /** Common reasons, each of which fills the field with one tap. */
   suggestions?: readonly string[]
   confirmLabel: string
-  isLoading?: boolean
-  isDisabled?: boolean
-  errorMessage?: string | null
+  /** Omitted when `onConfirm` takes effect at once. */
+  action?: ActionState
   onConfirm(reason: string): void
   onClose(): void
 }>
@@ -31,9 +29,7 @@ export function ReasonSheet({
   subtitle,
   suggestions = [],
   confirmLabel,
-  isLoading,
-  isDisabled,
-  errorMessage,
+  action = { isPending: false, errorMessage: null },
   onConfirm,
   onClose,
   children,
@@ -53,16 +49,12 @@ export function ReasonSheet({
       hasUnsavedChanges={hasTypedReason}
       onClose={onClose}
       footer={
-        <>
-          <Notice message={errorMessage} />
-          <Button
-            variant="danger"
-            label={confirmLabel}
-            isLoading={isLoading}
-            isDisabled={isDisabled}
-            onPress={submitReason}
-          />
-        </>
+        <SubmitButton
+          variant="danger"
+          label={confirmLabel}
+          action={action}
+          onPress={submitReason}
+        />
       }
     >
       {children}
