@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native"
 import { type QueryKey, useInfiniteQuery } from "@tanstack/react-query"
 
 export type Page<Item = unknown> = { items: Item[]; nextCursor: string | null }
@@ -12,5 +13,7 @@ export function usePagedQuery<Response extends Page>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // A screen stays mounted while hidden, when it should make no requests.
+    subscribed: useIsFocused(),
   })
 }

@@ -4,7 +4,7 @@ import { addDaysToDate } from "@/lib/formatters"
 import type { Role, Schemas } from "@/lib/records"
 import { buildSettledBill } from "@test/billing"
 import { startDevice } from "@test/device"
-import { createEventServer, type EventServer } from "@test/event-server"
+import { createApiError, createEventServer, type EventServer } from "@test/event-server"
 import { renderApp } from "@test/render-app"
 import { enterText, pressButton, selectRadio } from "@test/user-actions"
 
@@ -43,6 +43,14 @@ describe("Bills tab", () => {
 
     expect(await screen.findByLabelText("1 refund -₹100.00")).toBeOnTheScreen()
     expect(screen.getByLabelText("Cash ₹152.00")).toBeOnTheScreen()
+  })
+
+  test("reports totals that fail to load", async () => {
+    server.handle(TOTALS_ROUTE, () => Promise.reject(createApiError(500, "internal_error")))
+
+    await openScreen("counter", "/bills")
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen()
   })
 
   test("requests no totals for a waiter", async () => {

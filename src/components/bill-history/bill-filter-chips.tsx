@@ -21,7 +21,7 @@ type BillFilterChipsProps = { filters: BillFilters; onChange(filters: BillFilter
 
 export function BillFilterChips({ filters, onChange }: BillFilterChipsProps) {
   return (
-    <View className="py-2">
+    <View className="-mx-4">
       <FilterChips
         label="Status"
         options={STATUS_OPTIONS}

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native"
 
 import { BillStatusPill } from "@/components/bill/bill-status-pill"
 import { Text } from "@/components/ui/text"
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard"
 import { formatTime } from "@/lib/formatters"
 import { formatMoney, toMinorUnits } from "@/lib/money"
 import { formatOrderTitle } from "@/lib/order-title"
@@ -23,12 +24,13 @@ export function BillRow({ bill }: BillRowProps) {
     uniq(modeLabels).join(" + "),
   ]
   const path = bill.status === "unpaid" ? `/orders/${bill.orderId}/bill` : `/bills/${bill.id}`
+  const openBill = useDoubleTapGuard(() => router.push(path))
 
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(path)}
-      className="mx-4 mb-2 gap-1 rounded-xl border border-border bg-card px-4 py-3 active:bg-subtle"
+      onPress={openBill}
+      className="gap-1 rounded-xl border border-border bg-card px-4 py-3 active:bg-subtle"
     >
       <View className="flex-row justify-between gap-3">
         <Text className="font-bold">Bill {bill.number}</Text>

@@ -18,17 +18,19 @@ export function ReportList({ name, range }: ReportListProps) {
       query: { startDate: range.from, endDate: range.to, cursor },
     }),
   )
-  const { columns = [], totals = {} } = query.data?.pages[0] ?? {}
+  const { items = [], columns = [], totals = {} } = query.data?.pages[0] ?? {}
   const { explanation, emptyTitle } = REPORT_TEXTS[name]
 
   return (
     <PagedList
       query={query}
       header={
-        <>
-          <ReportTotalsCard totals={totals} columns={columns} />
-          <Text className="px-1 text-sm text-muted">{explanation}</Text>
-        </>
+        items.length > 0 && (
+          <>
+            <ReportTotalsCard totals={totals} columns={columns} />
+            <Text className="px-1 text-sm text-muted">{explanation}</Text>
+          </>
+        )
       }
       emptyState={
         <EmptyState icon="bar-chart-outline" title={emptyTitle} message="Try other dates." />

@@ -13,7 +13,6 @@ const COLUMN_CLASS_NAME = "w-full max-w-2xl self-center px-4"
 type PagedListProps<Item> = {
   /** The result of `usePagedQuery`. */
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>
-  /** Shown above the first item. */
   header?: ReactNode
   emptyState: ReactElement
   renderItem(item: Item): ReactElement
@@ -35,9 +34,9 @@ export function PagedList<Item>({ query, header, emptyState, renderItem }: Paged
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       ListHeaderComponent={
-        <View className={`${COLUMN_CLASS_NAME} gap-2`}>
+        <View className={`${COLUMN_CLASS_NAME} gap-2 ${query.isError ? "pt-2" : ""}`}>
           <StaleDataNotice query={query} />
-          {items.length > 0 && header}
+          {header}
         </View>
       }
       ListEmptyComponent={
