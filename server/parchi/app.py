@@ -9,7 +9,7 @@ from parchi import limits
 from parchi.config import Settings, load_settings
 from parchi.database import build_engine_options
 from parchi.error_handlers import register_error_handlers
-from parchi.extensions import db, jwt, limiter, mail, migrate
+from parchi.extensions import db, jwt, limiter, mail
 from parchi.logs import register_request_logging
 from parchi.maintenance.commands import reset_sync
 from parchi.openapi import configure_openapi
@@ -40,6 +40,17 @@ def create_api() -> APIFlask:
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
+    """Create the server together with the `flask db` and `flask reset-sync` commands."""
+    # Imported here because Alembic would add 7 MiB to every API and Celery process.
+    from flask_migrate import Migrate
+
+    app = create_server(settings)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.cli.add_command(reset_sync)
+    return app
+
+
+def create_server(settings: Settings | None = None) -> APIFlask:
     settings = settings or load_settings()
     app = create_api()
     configure_app(app, settings)
@@ -47,14 +58,12 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     register_error_handlers(app)
     app.before_request(receive_body)
     db.init_app(app)
-    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     mail.init_app(app)
     limiter.init_app(app)
     init_task_queue(app, settings)
     init_registry(app)
     app.register_blueprint(websocket_blueprint)
-    app.cli.add_command(reset_sync)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
     )

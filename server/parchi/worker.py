@@ -5,12 +5,12 @@ from datetime import timedelta
 from celery import Celery, signals
 from celery.schedules import crontab
 
-from parchi.app import create_app
+from parchi.app import create_server
 from parchi.day_close.tasks import send_pending_summary_emails
 from parchi.logs import configure_logging
 from parchi.maintenance.tasks import prune_expired_rows
 
-app: Celery = create_app().extensions["celery"]
+app: Celery = create_server().extensions["celery"]
 app.conf.beat_schedule = {
     "prune-expired-rows": {"task": prune_expired_rows.name, "schedule": crontab(minute=0)},
     "send-pending-summary-emails": {

@@ -6,7 +6,7 @@ import gevent
 from gunicorn.errors import AppImportError
 from psycopg2.extensions import set_wait_callback
 
-from parchi.app import create_app
+from parchi.app import create_server
 from parchi.database import wait_for_response
 from parchi.logs import configure_logging
 from parchi.sync.listener import run_listener
@@ -16,7 +16,7 @@ configure_logging()
 set_wait_callback(wait_for_response)
 
 try:
-    app = create_app()
+    app = create_server()
 except SystemExit as error:
     # Gunicorn restarts a worker that merely exits, but stops after this error.
     raise AppImportError(str(error)) from None

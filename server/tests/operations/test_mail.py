@@ -1,10 +1,10 @@
 import smtplib
 import socket
 import ssl
+import subprocess
 from unittest.mock import DEFAULT, Mock
 
 import pytest
-import trustme
 from flask_mail import Message
 from sqlalchemy.exc import OperationalError
 
@@ -28,24 +28,30 @@ def send_message(app, monkeypatch):
 
 
 @pytest.fixture
-def certificate_authority():
-    return trustme.CA()
+def certificate_path(tmp_path):
+    """Create a self-signed certificate, with its key beside it in key.pem."""
+    command = (
+        "openssl req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out certificate.pem"
+        f" -subj /CN=smtp -addext subjectAltName=IP:{LOOPBACK_HOST}"
+    )
+    subprocess.run(command.split(), cwd=tmp_path, check=True, capture_output=True)
+    return tmp_path / "certificate.pem"
 
 
 @pytest.fixture
-def tls_mailbox(certificate_authority):
+def tls_mailbox(certificate_path):
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    certificate_authority.issue_cert(LOOPBACK_HOST).configure_cert(context)
+    context.load_cert_chain(certificate_path, certificate_path.with_name("key.pem"))
     with start_smtp_server(tls_context=context, require_starttls=True) as mailbox:
         yield mailbox
 
 
 def test_mail_is_sent_to_trusted_tls_server(
-    send_message, tls_mailbox, certificate_authority, monkeypatch
+    send_message, tls_mailbox, certificate_path, monkeypatch
 ):
-    with certificate_authority.cert_pem.tempfile() as certificate_path:
-        monkeypatch.setenv("SSL_CERT_FILE", certificate_path)
-        send_message(port=tls_mailbox.port, use_tls=True)
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    send_message(port=tls_mailbox.port, use_tls=True)
 
     assert len(tls_mailbox.list_messages(RECIPIENT)) == 1
 
