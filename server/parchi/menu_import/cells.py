@@ -3,6 +3,8 @@
 import re
 from decimal import Decimal
 
+from openpyxl.cell.cell import ERROR_CODES
+
 from parchi import limits
 from parchi.menu_import.errors import CellError
 from parchi.menu_import.schemas import ImportRowCause
@@ -11,7 +13,6 @@ from parchi.outlets.schemas import Currency
 from parchi.schemas import CONTROL_CHARACTER_PATTERN
 from parchi.spreadsheets import unescape_formula
 
-FORMULA_ERROR_CODES = ("#NULL!", "#DIV/0!", "#VALUE!", "#REF!", "#NAME?", "#NUM!", "#N/A")
 CURRENCY_NAME_PATTERN = "|".join([*Currency, "rupees?", "rs", "rm", "tk"])
 CURRENCY_PATTERN = rf"({CURRENCY_NAME_PATTERN})\.?|[₹₨৳$€£]"
 # Excel writes "?" for "₹" when it saves a file as Windows-1252.
@@ -50,7 +51,7 @@ def extract_keyword(text: str) -> str:
 
 def parse_name(text: str) -> str:
     name = unescape_formula(text).strip()
-    if name in FORMULA_ERROR_CODES or CONTROL_CHARACTER_PATTERN.search(name):
+    if name in ERROR_CODES or CONTROL_CHARACTER_PATTERN.search(name):
         raise CellError(ImportRowCause.INVALID, "is a formula error or has a control character")
     if not name.strip("? "):
         raise CellError(ImportRowCause.INVALID, "lost its characters; save the file as UTF-8")

@@ -7,10 +7,12 @@ from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
 from itertools import islice
-from typing import TYPE_CHECKING
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
+from openpyxl import load_workbook
+from openpyxl.worksheet.worksheet import Worksheet
+from openpyxl.xml.constants import MAX_ROW
 
 from parchi.error_codes import ErrorCode
 from parchi.errors import ApiError, PayloadTooLargeError
@@ -19,10 +21,6 @@ from parchi.menu_import.columns import Row, count_missing_columns, find_header
 from parchi.menu_import.errors import ImportFileError
 from parchi.menu_import.schemas import ImportFileCause
 
-if TYPE_CHECKING:
-    from openpyxl.worksheet.worksheet import Worksheet
-
-XLSX_MAX_ROW_NUMBER = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
 MAX_MESS_RATIO = 0.5
@@ -83,9 +81,6 @@ def check_quotes_closed(text: str, delimiter: str, *, last_row_number: int) -> N
 
 
 def read_workbook(content: bytes) -> list[Sheet]:
-    # Imported here because openpyxl takes 6 MiB, and most API processes never read a workbook.
-    from openpyxl import load_workbook
-
     with ZipFile(io.BytesIO(content)) as archive:
         byte_count = sum(entry.file_size for entry in archive.infolist())
     check_size("uncompressed_bytes", byte_count, limits.MAX_UNCOMPRESSED_BYTES)
@@ -106,9 +101,7 @@ def read_workbook(content: bytes) -> list[Sheet]:
 def read_worksheet_rows(worksheet: Worksheet) -> Iterator[Row]:
     # Explicit bounds replace the file's own dimensions, which some programs write incorrectly.
     return convert_rows(
-        worksheet.iter_rows(
-            max_row=XLSX_MAX_ROW_NUMBER, max_col=limits.MAX_COLUMNS, values_only=True
-        )
+        worksheet.iter_rows(max_row=MAX_ROW, max_col=limits.MAX_COLUMNS, values_only=True)
     )
 
 
