@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_
+from sqlalchemy import ColumnElement, and_, bindparam, or_
 
 from parchi.billing.ledger import get_sales_totals
 from parchi.billing.models import Bill, Payment
@@ -26,12 +26,16 @@ from parchi.outlets.numbering import get_business_date
 from parchi.outlets.roles import Role
 from parchi.schemas import Page
 
+LIVE_BILLS_QUERY = (
+    select_outlet_records(Bill)
+    .where(or_(Bill.live_until.is_(None), Bill.live_until > bindparam("now")))
+    .order_by(Bill.number)
+)
+
 
 def list_live_bills() -> list[Bill]:
     """Return the unpaid bills, and the others while a device may still have to print them."""
-    is_live = or_(Bill.live_until.is_(None), Bill.live_until > get_current_time())
-    query = select_outlet_records(Bill).where(is_live).order_by(Bill.number)
-    return list(db.session.scalars(query).unique())
+    return list(db.session.scalars(LIVE_BILLS_QUERY, {"now": get_current_time()}).unique())
 
 
 def get_order_bill(order_id: UUID) -> Bill:

@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from parchi.clock import get_current_time
 from parchi.extensions import db
@@ -19,14 +19,17 @@ from parchi.outlets.write_log import EventType
 UNFINISHED_CARD_LIFETIME = timedelta(hours=12)
 READY_CARD_LIFETIME = timedelta(hours=1)
 
+LIVE_KOTS_QUERY = (
+    select_outlet_records(Kot).where(Kot.live_until > bindparam("now")).order_by(Kot.created_at)
+)
+
 
 def publish_kot(kot: Kot, event_type: EventType = EventType.KOT_UPDATED) -> None:
     publish_record(event_type, kot, KotResponse)
 
 
 def list_live_kots() -> list[Kot]:
-    query = select_outlet_records(Kot).where(Kot.live_until > get_current_time())
-    return list(db.session.scalars(query.order_by(Kot.created_at)))
+    return list(db.session.scalars(LIVE_KOTS_QUERY, {"now": get_current_time()}))
 
 
 def set_kot_status(kot_id: UUID, status: KotStatus) -> Kot:

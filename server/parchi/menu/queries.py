@@ -8,20 +8,27 @@ from parchi.extensions import db
 from parchi.menu.models import Category, MenuItem, OptionGroup, Station
 from parchi.outlets.access import create_not_found_error, get_outlet_record, select_outlet_records
 
+STATIONS_QUERY = select_outlet_records(Station).where(~Station.deleted).order_by(Station.name)
+CATEGORIES_QUERY = (
+    select_outlet_records(Category)
+    .where(~Category.deleted)
+    .order_by(Category.sort_order, Category.name)
+)
+OPTION_GROUPS_QUERY = (
+    select_outlet_records(OptionGroup).where(~OptionGroup.deleted).order_by(OptionGroup.name)
+)
+
 
 def list_stations() -> list[Station]:
-    query = select_outlet_records(Station).where(~Station.deleted)
-    return list(db.session.scalars(query.order_by(Station.name)))
+    return list(db.session.scalars(STATIONS_QUERY))
 
 
 def list_categories() -> list[Category]:
-    query = select_outlet_records(Category).where(~Category.deleted)
-    return list(db.session.scalars(query.order_by(Category.sort_order, Category.name)))
+    return list(db.session.scalars(CATEGORIES_QUERY))
 
 
 def list_option_groups() -> list[OptionGroup]:
-    query = select_outlet_records(OptionGroup).where(~OptionGroup.deleted)
-    return list(db.session.scalars(query.order_by(OptionGroup.name)))
+    return list(db.session.scalars(OPTION_GROUPS_QUERY))
 
 
 def select_menu_items() -> Select[MenuItem]:

@@ -3,23 +3,21 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam
 
 from parchi.error_codes import ErrorCode
 from parchi.errors import ConflictError, InvalidInputError
 from parchi.extensions import db
 from parchi.menu.models import MenuItem, OptionGroup
 from parchi.orders.schemas import LineOption, LineRequest
-from parchi.outlets.access import create_not_found_error, get_current_member, select_outlet_records
+from parchi.outlets.access import create_not_found_error, select_outlet_records
 
-MENU_ITEMS_QUERY = select(MenuItem).where(
-    MenuItem.outlet_id == bindparam("outlet_id"), MenuItem.id.in_(bindparam("item_ids"))
-)
+MENU_ITEMS_QUERY = select_outlet_records(MenuItem).where(MenuItem.id.in_(bindparam("item_ids")))
 
 
 def load_menu_items(requests: Sequence[LineRequest]) -> dict[UUID, MenuItem]:
     item_ids = [request.menu_item_id for request in requests]
-    parameters = {"outlet_id": get_current_member().outlet_id, "item_ids": item_ids}
+    parameters = {"item_ids": item_ids}
     items = {item.id: item for item in db.session.scalars(MENU_ITEMS_QUERY, parameters)}
     for item_id in item_ids:
         if item_id not in items:

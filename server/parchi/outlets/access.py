@@ -6,7 +6,7 @@ from typing import ParamSpec, TypeVar
 from uuid import UUID
 
 from flask import Response, g, make_response, request
-from sqlalchemy import Select, and_, bindparam, select
+from sqlalchemy import Select, Uuid, and_, bindparam, select
 
 from parchi.auth.models import DeviceSession
 from parchi.auth.sessions import (
@@ -117,7 +117,12 @@ def get_current_outlet() -> Outlet:
 
 
 def select_outlet_records(model: type[RecordT]) -> Select[RecordT]:
-    return select(model).where(model.outlet_id == get_current_member().outlet_id)
+    """Select the request outlet's rows.
+
+    The outlet is read at execution, so a frequent query can be built once, as a module constant.
+    """
+    outlet_id = bindparam(None, type_=Uuid, callable_=lambda: get_current_member().outlet_id)
+    return select(model).where(model.outlet_id == outlet_id)
 
 
 def find_outlet_record(model: type[RecordT], record_id: UUID) -> RecordT | None:

@@ -2,14 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from parchi import limits
 from parchi.error_codes import ErrorCode
 from parchi.errors import InvalidInputError
 from parchi.extensions import db
 from parchi.menu.models import Station
-from parchi.outlets.access import get_current_member, get_outlet_record
+from parchi.outlets.access import get_current_member, get_outlet_record, select_outlet_records
 from parchi.outlets.events import publish_record
 from parchi.outlets.write_log import EventType
 from parchi.printing.models import Printer
@@ -21,11 +19,7 @@ from parchi.printing.schemas import (
     UpdatePrinterRequest,
 )
 
-PRINTERS_QUERY = (
-    select(Printer)
-    .where(Printer.outlet_id == bindparam("outlet_id"), ~Printer.deleted)
-    .order_by(Printer.name)
-)
+PRINTERS_QUERY = select_outlet_records(Printer).where(~Printer.deleted).order_by(Printer.name)
 
 
 def publish_printer(printer: Printer) -> None:
@@ -33,7 +27,7 @@ def publish_printer(printer: Printer) -> None:
 
 
 def list_printers() -> list[Printer]:
-    return list(db.session.scalars(PRINTERS_QUERY, {"outlet_id": get_current_member().outlet_id}))
+    return list(db.session.scalars(PRINTERS_QUERY))
 
 
 def list_counter_printers() -> list[Printer]:

@@ -48,6 +48,7 @@ EVENT_PAGE_QUERY = (
     .where(NEXT_WRITES.c.preceding_bytes < MAX_PAGE_BYTES)
     .order_by(NEXT_WRITES.c.cursor)
 )
+MENU_ITEM_ROWS_QUERY = select_menu_items().with_only_columns(MenuItem.__table__)
 
 
 def build_snapshot() -> SnapshotResponse:
@@ -71,8 +72,7 @@ def build_snapshot() -> SnapshotResponse:
 
 def list_menu_item_fields() -> list[dict[str, Any]]:
     """Items are most of a snapshot, and plain rows take half the time of ORM instances."""
-    query = select_menu_items().with_only_columns(MenuItem.__table__).order_by(MenuItem.name)
-    rows = db.session.connection().execute(query).all()
+    rows = db.session.connection().execute(MENU_ITEM_ROWS_QUERY).all()
     return [row._asdict() | {"record_type": MenuItem.record_type} for row in rows]
 
 

@@ -13,10 +13,11 @@ from parchi.tables.events import publish_table
 from parchi.tables.models import Table
 from parchi.tables.schemas import CreateTableRequest, TableState, UpdateTableRequest
 
+TABLES_QUERY = select_outlet_records(Table).where(~Table.deleted).order_by(Table.label)
+
 
 def list_tables() -> list[Table]:
-    query = select_outlet_records(Table).where(~Table.deleted)
-    return list(db.session.scalars(query.order_by(Table.label)))
+    return list(db.session.scalars(TABLES_QUERY))
 
 
 def create_tables(requests: Sequence[CreateTableRequest]) -> list[Table]:
