@@ -5,6 +5,7 @@ import { KotStatusPill } from "@/components/kitchen/kot-status-pill"
 import { Icon } from "@/components/ui/icon"
 import { StatusPill } from "@/components/ui/status-pill"
 import { Text } from "@/components/ui/text"
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard"
 import { useOrderTitle } from "@/hooks/use-order-title"
 import { useOutlet, useOutletStore } from "@/hooks/use-stores"
 import { formatCount } from "@/lib/formatters"
@@ -31,11 +32,12 @@ export const OpenOrderRow = memo(function OpenOrderRow({ order, onOpenOrder }: O
   const amount = useOutletStore((state) => selectRunningTotal(state, [order]))
   const titleParts = [title, order.parentOrderId && "Split", order.customerName]
   const itemCount = countItems(listActiveLines(order))
+  const openOrder = useDoubleTapGuard(() => onOpenOrder(order.id))
 
   return (
     <Pressable
       role="button"
-      onPress={() => onOpenOrder(order.id)}
+      onPress={openOrder}
       className="min-h-16 flex-row items-center gap-3 rounded-xl border border-border bg-card px-3 py-2 active:bg-subtle"
     >
       <Icon

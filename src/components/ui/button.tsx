@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native"
 import { Button as PaperButton } from "react-native-paper"
 
 import type { IconName } from "@/components/ui/icon"
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { type ColorToken, CORNER_RADIUS, FONT_FAMILIES, TOUCH_TARGET_SIZE } from "@/lib/theme"
 
@@ -44,6 +45,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useThemeColors()
+  const handlePress = useDoubleTapGuard(onPress)
   const { label: labelColor, background, border } = VARIANT_COLORS[variant]
 
   return (
@@ -53,7 +55,7 @@ export function Button({
         icon={icon}
         loading={isLoading}
         disabled={isDisabled || isLoading}
-        onPress={() => onPress()}
+        onPress={handlePress}
         accessibilityLabel={accessibilityLabel ?? label}
         buttonColor={background && colors[background]}
         textColor={colors[labelColor]}
