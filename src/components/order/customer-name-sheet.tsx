@@ -2,10 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
 
-import { Button } from "@/components/ui/button"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { Notice } from "@/components/ui/notice"
 import { Sheet } from "@/components/ui/sheet"
+import { SubmitButton } from "@/components/ui/submit-button"
 import { useAction } from "@/hooks/use-action"
 import { allowBlank, labelRule } from "@/lib/form-rules"
 import { useServices } from "@/providers/services-provider"
@@ -32,7 +31,7 @@ export function CustomerNameSheet({ order, onClose }: CustomerNameSheetProps) {
       subtitle="Shown on the kitchen ticket and the bill."
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Save" isLoading={save.isPending} onPress={submitName} />}
+      footer={<SubmitButton label="Save" action={save} onPress={submitName} />}
     >
       <FormTextField
         control={control}
@@ -42,7 +41,6 @@ export function CustomerNameSheet({ order, onClose }: CustomerNameSheetProps) {
         autoCapitalize="words"
         onSubmitEditing={submitName}
       />
-      <Notice message={save.errorMessage} />
     </Sheet>
   )
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from "react"
 import { Keyboard } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 
 import { OrderActionsMenu } from "@/components/order/order-actions-menu"
 import { OrderButtons } from "@/components/order/order-buttons"
@@ -50,6 +51,8 @@ export function OrderScreen({
 }: OrderScreenProps) {
   const { currency } = useOutlet()
   const serverTime = useServerTime()
+  // On a small phone, the keyboard and the summary would leave no room for search results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const order = useOutletStore((state) => selectOrderView(state, target.orderId))
   const title = useOrderTitle(order ?? target)
   const { editor, confirmation } = useOrderEditor(target)
@@ -87,7 +90,7 @@ export function OrderScreen({
       }
       footer={
         <>
-          {hasLines && (
+          {hasLines && !isKeyboardVisible && (
             <OrderSummary order={order} isExpanded={isShowingLines} onToggle={toggleLines} />
           )}
           <OrderButtons
