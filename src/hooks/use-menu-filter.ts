@@ -1,10 +1,10 @@
 import groupBy from "lodash/groupBy"
 import sortBy from "lodash/sortBy"
-import { useMemo, useState } from "react"
+import { useCallback, useMemo, useState } from "react"
 
 import { useOrderSuggestions } from "@/hooks/use-order-suggestions"
 import { useOutletStore } from "@/hooks/use-stores"
-import { createMenuSearch } from "@/lib/menu-search"
+import { selectMenuSearch } from "@/store/order-selectors"
 import { selectCategories, selectMenuItems } from "@/store/selectors"
 
 const ALL_TAB = { value: "all", label: "All" }
@@ -14,6 +14,7 @@ const POPULAR_TAB = { value: "popular", label: "Popular" }
 export function useMenuFilter() {
   const menuItems = useOutletStore(selectMenuItems)
   const categories = useOutletStore(selectCategories)
+  const { findItems, prepareIndex } = useOutletStore(selectMenuSearch)
   const { popularMenuItemIds } = useOrderSuggestions()
   const [query, setQuery] = useState("")
   const [selectedTab, setSelectedTab] = useState(ALL_TAB.value)
@@ -37,20 +38,30 @@ export function useMenuFilter() {
     ].filter((tab) => tab.items.length > 0)
   }, [categories, menuItems, popularMenuItemIds])
 
-  const searchMenu = useMemo(() => createMenuSearch(menuItems), [menuItems])
   const isSearching = query.trim() !== ""
   const tab = (!isSearching && tabs.find(({ value }) => value === selectedTab)) || tabs[0]
 
   const items = useMemo(() => {
-    const matchingItems = isSearching ? searchMenu(query) : (tab?.items ?? [])
+    const matchingItems = isSearching ? findItems(query) : (tab?.items ?? [])
     return isVegOnly ? matchingItems.filter((item) => item.isVeg) : matchingItems
-  }, [isSearching, isVegOnly, query, searchMenu, tab])
+  }, [findItems, isSearching, isVegOnly, query, tab])
 
-  function selectTab(value: string) {
+  const selectTab = useCallback((value: string) => {
     setQuery("")
     setSelectedTab(value)
-  }
+  }, [])
 
   const hasNonVegItems = menuItems.some((item) => !item.isVeg)
-  return { items, tabs, tab, selectTab, query, setQuery, hasNonVegItems, isVegOnly, setIsVegOnly }
+  return {
+    items,
+    tabs,
+    tab,
+    selectTab,
+    query,
+    setQuery,
+    prepareIndex,
+    hasNonVegItems,
+    isVegOnly,
+    setIsVegOnly,
+  }
 }

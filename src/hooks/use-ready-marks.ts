@@ -8,6 +8,7 @@ import { type DeviceSetting, useDeviceSetting } from "@/hooks/use-device-setting
 import { useOutletStore } from "@/hooks/use-stores"
 import { isFoodReady } from "@/store/kitchen-board"
 import { selectKotViews } from "@/store/selectors"
+import { isOrderActive } from "@/store/views"
 
 const SEEN_KOTS_SETTING: DeviceSetting<string[]> = {
   name: "seenReadyKotIds",
@@ -19,10 +20,17 @@ function useReadyKots() {
   return useOutletStore(useShallow((state) => selectKotViews(state).filter(isFoodReady)))
 }
 
-export function useMarkedOrderIds(): Set<string> {
+export function useMarkedTableIds(): string[] {
   const [seenKotIds] = useDeviceSetting(SEEN_KOTS_SETTING)
   const unseenKots = useReadyKots().filter((kot) => !seenKotIds.includes(kot.id))
-  return new Set(unseenKots.map((kot) => kot.orderId))
+  return useOutletStore(
+    useShallow((state) =>
+      unseenKots
+        .flatMap((kot) => state.orderViews[kot.orderId] ?? [])
+        .filter((order) => isOrderActive(order) && order.lines.length > 0)
+        .flatMap((order) => order.tableId ?? []),
+    ),
+  )
 }
 
 export function useClearReadyMark(orderId: string): void {

@@ -1,6 +1,6 @@
 import { createMenuSearch } from "@/lib/menu-search"
 
-const searchMenu = createMenuSearch(
+const menuSearch = createMenuSearch(
   [
     "Paneer Butter Masala",
     "Butter Naan",
@@ -12,7 +12,7 @@ const searchMenu = createMenuSearch(
 )
 
 function searchNames(query) {
-  return searchMenu(query).map((item) => item.name)
+  return menuSearch.findItems(query).map((item) => item.name)
 }
 
 test("a blank query returns every item", () => {

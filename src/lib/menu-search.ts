@@ -25,18 +25,24 @@ function buildIndex(items: readonly Searchable[]): MiniSearch {
   return index
 }
 
-/**
- * Returns a function that finds items by the start of their words or by their initials, best match
- * first. It allows misspellings only when nothing matches as typed.
- */
 export function createMenuSearch<Item extends Searchable>(items: readonly Item[]) {
   const getIndex = once(() => buildIndex(items))
   const fuzzy = (word: string) => word.length >= MIN_FUZZY_WORD_LENGTH && MAX_EDIT_RATIO
 
-  return function searchMenu(query: string): readonly Item[] {
+  /**
+   * Finds items by the start of their words or by their initials, best match first. It allows
+   * misspellings only when nothing matches as typed.
+   */
+  function findItems(query: string): readonly Item[] {
     if (query.trim() === "") return items
     const exactResults = getIndex().search(query)
     const results = exactResults.length > 0 ? exactResults : getIndex().search(query, { fuzzy })
     return results.flatMap((result) => items[result.id] ?? [])
+  }
+
+  return {
+    findItems,
+    /** Builds the index now. Otherwise the first search does. */
+    prepareIndex: (): void => void getIndex(),
   }
 }

@@ -1,23 +1,24 @@
 import chunk from "lodash/chunk"
 import uniq from "lodash/uniq"
 
-import type { OrderView, TableView } from "@/store/views"
+import type { Table } from "@/lib/records"
+import type { OrderView } from "@/store/views"
 
 export type FloorRow = { key: string } & (
   | { type: "heading"; title: string }
-  | { type: "tables"; tables: TableView[] }
+  | { type: "tables"; tables: Table[] }
   | { type: "order"; order: OrderView }
 )
 
 /** Lists the sections in the order of their first tables. */
-export function listSections(tables: readonly TableView[]): string[] {
-  return uniq(tables.flatMap(({ table }) => table.section ?? []))
+export function listSections(tables: readonly Table[]): string[] {
+  return uniq(tables.flatMap((table) => table.section ?? []))
 }
 
 /** Arranges the tables without a section first, then each section under its heading. */
-export function buildTableRows(tables: readonly TableView[], columnCount: number): FloorRow[] {
+export function buildTableRows(tables: readonly Table[], columnCount: number): FloorRow[] {
   return [null, ...listSections(tables)].flatMap((section) => {
-    const sectionTables = tables.filter(({ table }) => table.section === section)
+    const sectionTables = tables.filter((table) => table.section === section)
     const rows = chunk(sectionTables, columnCount).map((rowTables, index): FloorRow => ({
       type: "tables",
       key: `tables:${index}:${section ?? ""}`,

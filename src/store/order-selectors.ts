@@ -1,13 +1,23 @@
 /** Selectors for the Order screen. Those that build an array need a shallow comparison. */
 
 import sumBy from "lodash/sumBy"
+import { createSelector } from "reselect"
 
+import { createMenuSearch } from "@/lib/menu-search"
 import { toMinorUnits } from "@/lib/money"
 import type { MenuItem, OptionGroup } from "@/lib/records"
 import { isLineLocked, isLineUnsent } from "@/store/order-lines"
 import type { OutletState } from "@/store/outlet-store"
-import { selectActiveOrders, selectOrderBill, selectOrderView } from "@/store/selectors"
+import {
+  selectActiveOrders,
+  selectMenuItems,
+  selectOrderBill,
+  selectOrderView,
+} from "@/store/selectors"
 import type { KotView, LineView, OrderView } from "@/store/views"
+
+/** Every order shares one search index until the menu changes. */
+export const selectMenuSearch = createSelector(selectMenuItems, createMenuSearch<MenuItem>)
 
 export function selectItemOptionGroups(state: OutletState, item: MenuItem): OptionGroup[] {
   return item.optionGroupIds.flatMap((groupId) => state.optionGroups[groupId] ?? [])

@@ -1,6 +1,7 @@
 import { router } from "expo-router"
 import { useState } from "react"
 import { View } from "react-native"
+import { useShallow } from "zustand/react/shallow"
 
 import { SettlementBanner } from "@/components/bill/settlement-banner"
 import { FloorList } from "@/components/floor/floor-list"
@@ -12,30 +13,48 @@ import { useMembership, useOutlet, useOutletStore } from "@/hooks/use-stores"
 import { formatCount } from "@/lib/formatters"
 import { useAdapters } from "@/providers/adapters-provider"
 import { listSections } from "@/store/floor-rows"
-import { selectActiveOrders, selectTableViews, selectTakeawayOrders } from "@/store/selectors"
+import {
+  selectActiveOrders,
+  selectTables,
+  selectTableViews,
+  selectTakeawayOrders,
+} from "@/store/selectors"
 
 export function TableFloorScreen() {
   const { createUuid } = useAdapters()
   const outlet = useOutlet()
   const { role } = useMembership()
-  const tables = useOutletStore(selectTableViews)
-  const orders = useOutletStore(selectActiveOrders)
-  const takeaways = useOutletStore(selectTakeawayOrders)
+  const tables = useOutletStore(selectTables)
+  const orderCount = useOutletStore((state) => selectActiveOrders(state).length)
+  const freeCount = useOutletStore(
+    (state) => selectTableViews(state).filter((view) => view.state === "free").length,
+  )
   const [filterValue, setFilterValue] = useState("tables")
 
-  const defaultFilter = { value: "tables", label: "Tables", tables, orders: takeaways }
+  const defaultFilter = {
+    value: "tables",
+    label: "Tables",
+    tables,
+    selectOrders: selectTakeawayOrders,
+  }
   const filters = [
     defaultFilter,
-    { value: "orders", label: `Open orders (${orders.length})`, tables: [], orders },
+    {
+      value: "orders",
+      label: `Open orders (${orderCount})`,
+      tables: [],
+      selectOrders: selectActiveOrders,
+    },
     ...listSections(tables).map((section) => ({
       value: `section:${section}`,
       label: section,
-      tables: tables.filter(({ table }) => table.section === section),
-      orders: [],
+      tables: tables.filter((table) => table.section === section),
+      selectOrders: () => [],
     })),
   ]
   const filter = filters.find(({ value }) => value === filterValue) ?? defaultFilter
-  const freeCount = tables.filter(({ state }) => state === "free").length
+  // Floor stays mounted under Order, so it subscribes only to the orders that it lists.
+  const orders = useOutletStore(useShallow(filter.selectOrders))
 
   return (
     <Screen
@@ -61,7 +80,7 @@ export function TableFloorScreen() {
           onChange={setFilterValue}
         />
       </View>
-      <FloorList key={filter.value} tables={filter.tables} orders={filter.orders} />
+      <FloorList key={filter.value} tables={filter.tables} orders={orders} />
     </Screen>
   )
 }

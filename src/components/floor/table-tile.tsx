@@ -1,10 +1,10 @@
 import { router } from "expo-router"
-import { memo } from "react"
 import { Pressable, View } from "react-native"
 
 import { TABLE_STYLES } from "@/components/floor/table-styles"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard"
 import { useOutlet, useOutletStore } from "@/hooks/use-stores"
 import { formatCount, formatDuration, getElapsedMinutes } from "@/lib/formatters"
 import { formatCompactMoney } from "@/lib/money"
@@ -14,7 +14,7 @@ import type { TableView } from "@/store/views"
 
 const MAX_LARGE_LABEL_LENGTH = 4
 
-type TableTileProps = { tableView: TableView; hasReadyFood: boolean; serverTime: number }
+export type TableTileProps = { tableView: TableView; hasReadyFood: boolean; serverTime: number }
 
 function describeProgress(tableView: TableView, serverTime: number): string {
   if (tableView.hasRejectedWrite) return "Not synced"
@@ -24,11 +24,7 @@ function describeProgress(tableView: TableView, serverTime: number): string {
   return formatDuration(getElapsedMinutes(tableView.openedAt, serverTime))
 }
 
-export const TableTile = memo(function TableTile({
-  tableView,
-  hasReadyFood,
-  serverTime,
-}: TableTileProps) {
+export function TableTile({ tableView, hasReadyFood, serverTime }: TableTileProps) {
   const { createUuid } = useAdapters()
   const { currency } = useOutlet()
   const { table, state, orders, hasQueuedKot, hasRejectedWrite } = tableView
@@ -43,12 +39,12 @@ export const TableTile = memo(function TableTile({
     ...(hasReadyFood ? ["Food ready"] : []),
   ])
 
-  function openOrder() {
+  const openOrder = useDoubleTapGuard(() => {
     const [order] = orders
     router.push(
       order ? `/orders/${order.id}` : `/orders/${createUuid()}?type=dineIn&tableId=${table.id}`,
     )
-  }
+  })
 
   return (
     <Pressable
@@ -80,4 +76,4 @@ export const TableTile = memo(function TableTile({
       </View>
     </Pressable>
   )
-})
+}

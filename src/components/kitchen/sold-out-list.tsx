@@ -33,7 +33,7 @@ export function SoldOutList() {
   const [leadingIds] = useState(
     () => new Set(items.flatMap((item) => (item.available ? [] : item.id))),
   )
-  const searchMenu = useMemo(
+  const menuSearch = useMemo(
     () => createMenuSearch(sortBy(items, (item) => !leadingIds.has(item.id))),
     [items, leadingIds],
   )
@@ -44,7 +44,7 @@ export function SoldOutList() {
         <SearchField placeholder="Search items" value={query} onChangeText={setQuery} />
       </View>
       <FlashList
-        data={searchMenu(query)}
+        data={menuSearch.findItems(query)}
         keyExtractor={(item) => item.id}
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"

@@ -26,13 +26,13 @@ export function ItemList({ categoryId, onSelectCategory, onSelectItem }: ItemLis
   const [searchText, setSearchText] = useState("")
   const query = useDeferredValue(searchText.trim())
 
-  const searchMenu = useMemo(() => createMenuSearch(items), [items])
+  const menuSearch = useMemo(() => createMenuSearch(items), [items])
   const groups = useMemo(() => {
-    const itemsByCategoryId = groupBy(searchMenu(query), "categoryId")
+    const itemsByCategoryId = groupBy(menuSearch.findItems(query), "categoryId")
     return categories
       .filter(({ id }) => query !== "" || categoryId === undefined || id === categoryId)
       .map(({ id, name }) => ({ title: name, items: itemsByCategoryId[id] ?? [] }))
-  }, [categories, searchMenu, categoryId, query])
+  }, [categories, menuSearch, categoryId, query])
 
   function selectCategory(selectedId: string | undefined) {
     setSearchText("")

@@ -13,20 +13,27 @@ export type RadioChipsProps<Value> = {
   onChange(value: Value): void
 }
 
-/** One choice among a few, on as many lines as they need. */
-export function RadioChips<Value>({ label, options, value, onChange }: RadioChipsProps<Value>) {
+export function renderRadioChip<Value>(
+  option: ChoiceOption<Value>,
+  { value, onChange }: RadioChipsProps<Value>,
+) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  )
+}
+
+/** One choice among a few, on as many lines as they need. */
+export function RadioChips<Value>(props: RadioChipsProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-x-2">
+      {props.options.map((option) => renderRadioChip(option, props))}
     </View>
   )
 }

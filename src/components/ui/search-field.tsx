@@ -9,10 +9,17 @@ type SearchFieldProps = {
   placeholder: string
   value: string
   onChangeText(text: string): void
+  onFocus?(): void
   onSubmit?(): void
 }
 
-export function SearchField({ placeholder, value, onChangeText, onSubmit }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  onChangeText,
+  onFocus,
+  onSubmit,
+}: SearchFieldProps) {
   const colors = useThemeColors()
 
   return (
@@ -25,6 +32,7 @@ export function SearchField({ placeholder, value, onChangeText, onSubmit }: Sear
         cursorColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         onSubmitEditing={onSubmit}
         autoCapitalize="none"
         autoCorrect={false}

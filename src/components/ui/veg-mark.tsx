@@ -1,3 +1,4 @@
+import { memo } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
@@ -5,7 +6,7 @@ import { Icon } from "@/components/ui/icon"
 type VegMarkProps = { isVeg: boolean }
 
 /** The FSSAI mark: a green circle for vegetarian food, and a brown triangle for other food. */
-export function VegMark({ isVeg }: VegMarkProps) {
+export const VegMark = memo(function VegMark({ isVeg }: VegMarkProps) {
   return (
     <View
       accessible
@@ -20,4 +21,4 @@ export function VegMark({ isVeg }: VegMarkProps) {
       />
     </View>
   )
-}
+})
