@@ -51,7 +51,10 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: ["./index.ts", "./src"], from: ["./bench", "./dev", "./e2e", "./test"] },
+            {
+              target: ["./index.ts", "./src"],
+              from: ["./bench", "./dev", "./e2e", "./simulation", "./test"],
+            },
           ],
         },
       ],

@@ -4,7 +4,7 @@ const expoPreset = require("jest-expo/jest-preset")
 const COMMONJS_DEPENDENCY_PATTERN = "/node_modules/(?!(any-ascii|nativewind|p-timeout|p-wait-for)/)"
 
 const sharedConfig = {
-  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev"],
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/dev", "<rootDir>/simulation"],
   moduleNameMapper: {
     "\\.css$": "<rootDir>/test/setup/empty-stylesheet.js",
     "^@/assets/(.*)$": "<rootDir>/assets/$1",

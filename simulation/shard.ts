@@ -1,0 +1,57 @@
+/** A child process of run.ts. It starts a backend, and runs one night for each seed in argv. */
+
+import { Semaphore } from "async-mutex"
+import noop from "lodash/noop"
+import once from "lodash/once"
+
+import { startBackend, type Backend } from "../dev/backend/start-backend"
+import { createEnvironment } from "./environment"
+import { findViolations } from "./invariants/find-violations"
+import { runNight } from "./night"
+import type { Counts } from "./recorder"
+import { countResults, saveDiagnostics } from "./report"
+
+const API_WORKER_COUNT = 2
+/** A night spends part of its time waiting for leases and heartbeats, so nights overlap. */
+const CONCURRENT_NIGHT_COUNT = 3
+/** Below the 10 minutes after which a settled bill leaves the snapshot. */
+const NIGHT_TIMEOUT_MS = 9 * 60_000
+
+export type NightOutcome = { counts: Counts; violationCount: number }
+
+async function checkNight(backend: Backend, seed: number): Promise<void> {
+  const environment = createEnvironment(backend, seed)
+  const { recorder } = environment
+  const timer = setTimeout(() => {
+    throw new Error(`seed=${seed} did not finish within timeoutMs=${NIGHT_TIMEOUT_MS}`)
+  }, NIGHT_TIMEOUT_MS)
+  const evidence = await runNight(environment)
+  clearTimeout(timer)
+
+  const violations = [
+    ...findViolations(evidence),
+    ...recorder.unexpectedErrors.map((detail) => ({ invariant: "No unexpected error", detail })),
+  ]
+  console.log(`seed=${seed} kotCount=${evidence.kots.length} violationCount=${violations.length}`)
+  for (const { invariant, detail } of violations) console.log(`  ${invariant}: ${detail}`)
+  if (violations.length > 0) console.log(`  See ${await saveDiagnostics(seed, recorder, evidence)}`)
+
+  const counts = { ...recorder.counts, results: countResults(evidence) }
+  process.send?.({ counts, violationCount: violations.length } satisfies NightOutcome)
+}
+
+async function runShard(seeds: number[]): Promise<void> {
+  // The injected faults fill the server's log with errors. Any 500 response is a violation.
+  const backend = await startBackend({ apiWorkerCount: API_WORKER_COUNT, onLogLine: noop })
+  const abortShard = once(async (reason: unknown) => {
+    console.error(reason)
+    await backend.stop().finally(() => process.exit(1))
+  })
+  for (const event of ["SIGINT", "SIGTERM", "uncaughtException"]) process.on(event, abortShard)
+
+  const semaphore = new Semaphore(CONCURRENT_NIGHT_COUNT)
+  await Promise.all(seeds.map((seed) => semaphore.runExclusive(() => checkNight(backend, seed))))
+  await backend.stop()
+}
+
+void runShard(process.argv.slice(2).map(Number))
