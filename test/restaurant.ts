@@ -22,7 +22,8 @@ export const kitchenPrinter = buildPrinter()
 export const SEND_KOT_ROUTE = "POST /orders/{order_id}/kots"
 export const SAVE_LINE_ROUTE = "PUT /orders/{order_id}/lines/{line_id}"
 
-export const UNMARKED_TICKET = expect.not.stringMatching(/POSSIBLE DUPLICATE|REPRINT/)
+// `expect.not.stringMatching` would also match a missing ticket.
+export const UNMARKED_TICKET = expect.stringMatching(/^(?!.*(POSSIBLE DUPLICATE|REPRINT))/s)
 export const MARKED_TICKET = expect.stringContaining("POSSIBLE DUPLICATE")
 
 beforeEach(() => void jest.useFakeTimers({ now: Date.parse("2027-01-08T14:00:00Z") }))

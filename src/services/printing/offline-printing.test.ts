@@ -1,3 +1,4 @@
+import { DEFAULT_OPTIONS } from "@/services/options"
 import { getPrintState } from "@/store/print-state"
 import { createApiError } from "@test/event-server"
 import { buildPrinter, buildStation } from "@test/factories"
@@ -66,8 +67,9 @@ describe("with the server unreachable", () => {
     const { orderId } = await addItem(waiter, dosa)
     await sendItem(waiter, tea, { orderId })
 
-    expect(printer.tickets).toEqual([expect.not.stringContaining("Tea")])
-    expect(getPrinter(barPrinter).tickets).toEqual([expect.stringContaining("1 x Tea")])
+    const listItems = (ticket: string) => ticket.match(/1 x .*/g)
+    expect(printer.tickets.map(listItems)).toEqual([["1 x Masala Dosa"]])
+    expect(getPrinter(barPrinter).tickets.map(listItems)).toEqual([["1 x Tea"]])
   })
 
   test("a line that another device could also send is marked", async () => {
@@ -88,7 +90,7 @@ describe("with the server unreachable", () => {
     expect(printer.tickets).toEqual([])
 
     waiter.adapters.networkMonitor.setNetworkState({ isOnLocalNetwork: true })
-    await advanceTime()
+    await advanceTime(DEFAULT_OPTIONS.printScanIntervalMs)
 
     expect(printer.tickets).toEqual([UNMARKED_TICKET])
   })
