@@ -147,3 +147,29 @@ test("a printer that was silent before gets a shorter status timeout", async () 
 
   expect(await sendTicket(1000)).toEqual({ outcome: "printed", printerStatus: "ready" })
 })
+
+describe("after a printer has answered a status query", () => {
+  beforeEach(async () => {
+    await sendTicket()
+    nativeModule.write.mockImplementation(acceptWrite)
+  })
+
+  test("a connection without an answer fails the ticket", async () => {
+    expect(await sendTicket()).toEqual({ outcome: "failed", printerStatus: "unreachable" })
+  })
+
+  test("a second connection without an answer prints", async () => {
+    await sendTicket()
+
+    expect(await sendTicket()).toEqual({ outcome: "printed", printerStatus: "ready" })
+  })
+})
+
+test("a ticket fails if the app was suspended past the deadline before writing it", async () => {
+  nativeModule.connect.mockImplementation((id) => {
+    jest.setSystemTime(Date.now() + CONNECTION_DEADLINE_MS)
+    openSocket(id)
+  })
+
+  expect(await sendTicket()).toEqual({ outcome: "failed", printerStatus: "unreachable" })
+})

@@ -8,10 +8,17 @@ import type { PrintDelivery, PrinterTransport } from "./types"
 export const CONNECT_TIMEOUT_MS = 5_000
 /** Bounds a whole connection, since writes have no timeout. Shorter than a print job's lease. */
 export const CONNECTION_DEADLINE_MS = 18_000
-/** Long enough for a printer to finish serving another device's connection. */
-const STATUS_TIMEOUT_MS = 3_000
 /** Applies where no response is expected, so that a silent printer adds little delay. */
 const SHORT_STATUS_TIMEOUT_MS = 400
+
+type StatusSupport = "supported" | "unsupported" | "unknown"
+
+/** A printer may have to finish serving another device's connection before it responds. */
+const INITIAL_STATUS_TIMEOUTS_MS: Record<StatusSupport, number> = {
+  supported: 8_000,
+  unsupported: SHORT_STATUS_TIMEOUT_MS,
+  unknown: 3_000,
+}
 
 /** `DLE EOT 2` (cause of being offline) and `DLE EOT 4` (paper sensor). Each returns one byte. */
 const STATUS_QUERY = Uint8Array.of(0x10, 0x04, 2, 0x10, 0x04, 4)
@@ -66,7 +73,23 @@ async function writeTicket(
 
 /** Implements ESC/POS delivery over raw TCP, for any socket library. */
 export function createPrinterTransport(openTcpConnection: OpenTcpConnection): PrinterTransport {
-  const isSilentByAddress = new Map<string, boolean>()
+  const statusSupportByAddress = new Map<string, StatusSupport>()
+
+  async function readInitialStatus(
+    connection: PrinterConnection,
+    address: string,
+  ): Promise<PrinterStatus | null> {
+    const statusSupport = statusSupportByAddress.get(address) ?? "unknown"
+    const status = await readStatus(connection, INITIAL_STATUS_TIMEOUTS_MS[statusSupport])
+    // Writes also succeed after the Wi-Fi has dropped. If another model now has this address,
+    // the next attempt prints on it.
+    if (status === null && statusSupport === "supported") {
+      statusSupportByAddress.delete(address)
+      throw new Error(`The printer at address=${address} stopped responding`)
+    }
+    statusSupportByAddress.set(address, status === null ? "unsupported" : "supported")
+    return status
+  }
 
   /** Connects, reads the status (null for a silent printer), runs `operation`, and closes. */
   async function runConnected<Result>(
@@ -74,17 +97,17 @@ export function createPrinterTransport(openTcpConnection: OpenTcpConnection): Pr
     port: number,
     operation: (status: PrinterStatus | null, connection: PrinterConnection) => Promise<Result>,
   ): Promise<Result> {
-    const address = formatPrinterAddress({ host, port })
     const connection = new PrinterConnection(openTcpConnection)
-    const deadline = setTimeout(() => connection.close(), CONNECTION_DEADLINE_MS)
+    const deadline = Date.now() + CONNECTION_DEADLINE_MS
+    const deadlineTimer = setTimeout(() => connection.close(), CONNECTION_DEADLINE_MS)
     try {
       await connection.connect({ host, port, connectTimeoutMs: CONNECT_TIMEOUT_MS })
-      const timeoutMs = isSilentByAddress.get(address) ? SHORT_STATUS_TIMEOUT_MS : STATUS_TIMEOUT_MS
-      const status = await readStatus(connection, timeoutMs)
-      isSilentByAddress.set(address, status === null)
+      const status = await readInitialStatus(connection, formatPrinterAddress({ host, port }))
+      // Timers pause while the app is suspended, and another device may have printed the job since.
+      if (Date.now() >= deadline) throw new Error(`The connection outlived deadline=${deadline}`)
       return await operation(status, connection)
     } finally {
-      clearTimeout(deadline)
+      clearTimeout(deadlineTimer)
       connection.close()
     }
   }
