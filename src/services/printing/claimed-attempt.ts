@@ -56,14 +56,12 @@ export async function renewClaim(
     }
   }
   const current = findCurrentJob(runtime.outletStore.getState(), documentJob)
-  if (current?.job.claim?.attemptId !== attemptId) return undefined
-  if (findLiveClaim(current.job, runtime.clock.getServerTime())) return current
-  return { ...current, job: { ...current.job, mayHavePrinted: true } }
+  return current?.job.claim?.attemptId === attemptId ? current : undefined
 }
 
 /** Resolves to undefined if the outlet was closed before the first byte. */
 export function printClaimedJob(
-  { outletStore, queue, signal }: OutletRuntime,
+  { clock, outletStore, queue, signal }: OutletRuntime,
   { document, job }: DocumentJob,
   handle: PrinterHandle,
 ): Promise<PrintDelivery | undefined> {
@@ -79,7 +77,9 @@ export function printClaimedJob(
     const isStored = await queue.appendEntries([entry])
     if (signal.aborted) return undefined
 
-    const copyFlags = { isReprint: job.isReprint, mayHavePrinted: job.mayHavePrinted || !isStored }
+    const isLeaseExpired = findLiveClaim(job, clock.getServerTime()) === null
+    const mayHavePrinted = job.mayHavePrinted || isLeaseExpired || !isStored
+    const copyFlags = { isReprint: job.isReprint, mayHavePrinted }
     const delivery = await handle.printDocument(
       isKot(document)
         ? layoutKot(document, selectUtcOffsetMinutes(outletStore.getState()), copyFlags)

@@ -98,6 +98,32 @@ describe("the sender", () => {
     expect(printer.tickets).toEqual([UNMARKED_TICKET, MARKED_TICKET])
   })
 
+  test("marks a ticket whose lease expired while the app was suspended", async () => {
+    const { waiter, printer } = await openRestaurant()
+    waiter.link.failNextRequests(CLAIM_ROUTE, "delayResponse")
+    await sendItem(waiter, tea)
+
+    jest.setSystemTime(Date.now() + 60_000)
+    await advanceTime(5_000)
+
+    expect(printer.tickets).toEqual([MARKED_TICKET])
+  })
+
+  test("prints a waiting KOT that was confirmed after its socket closed", async () => {
+    const { waiter, printer } = await openRestaurant({ options: { minRetryDelayMs: 5_000 } })
+    printer.delayMs = 3_000
+    void waiter.services.printing.printTestPage(kitchenPrinter)
+    waiter.link.isSocketSilent = true
+    await sendItem(waiter, tea)
+    waiter.link.closeSockets()
+    await advanceTime(2_000)
+
+    waiter.link.isConnected = false
+    await advanceTime(60_000)
+
+    expect(printer.tickets.slice(1)).toEqual([UNMARKED_TICKET])
+  })
+
   test("does not repeat an attempt after a force-quit", async () => {
     const { waiter, printer, listKots } = await openRestaurant()
     printer.delayMs = 3_000

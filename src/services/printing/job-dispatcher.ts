@@ -31,13 +31,16 @@ export function startJobDispatcher(runtime: OutletRuntime): void {
   const spooledJobKeys = new Set<string>()
   const claimCooldowns = createCooldowns(clock.getServerTime)
   const alertCooldowns = createCooldowns(clock.getServerTime)
+  const isOnline = () => selectIsOnline(connectionStore.getState())
+  let hasCaughtUp = false
 
   function scanJobs(): void {
     // Until the device has caught up, a cached claim may be one that it has already printed.
-    if (signal.aborted || !selectIsOnline(connectionStore.getState())) return
+    hasCaughtUp ||= isOnline()
+    if (signal.aborted || !hasCaughtUp) return
     const serverTime = clock.getServerTime()
     for (const documentJob of listOpenJobs(outletStore.getState(), serverTime)) {
-      alertIfOwnKotFailed(documentJob, serverTime)
+      if (isOnline()) alertIfOwnKotFailed(documentJob, serverTime)
       if (selectCanUsePrinters(connectionStore.getState())) dispatchJob(documentJob, serverTime)
     }
   }
@@ -46,10 +49,11 @@ export function startJobDispatcher(runtime: OutletRuntime): void {
     const isOwnJob = documentJob.job.claim?.deviceId === deviceId
     const claim = findLiveClaim(documentJob.job, serverTime)
     const jobKey = getJobKey(documentJob)
+    const canClaim = isOnline() && (isFallbackDevice || isOwnJob)
     if (claim && isOwnJob) {
       const attemptKey = `${jobKey}:${claim.attemptId}`
       spoolJob(documentJob, attemptKey, () => renewClaim(runtime, documentJob, claim.attemptId))
-    } else if ((isFallbackDevice || isOwnJob) && isClaimable(documentJob.job, serverTime)) {
+    } else if (canClaim && isClaimable(documentJob.job, serverTime)) {
       spoolJob(documentJob, jobKey, (handle) => claimAsFallback(documentJob, handle))
     }
   }
