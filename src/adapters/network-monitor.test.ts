@@ -27,3 +27,13 @@ test("a change of network reaches the listener", () => {
 
   expect(listener).toHaveBeenCalledWith({ isOnLocalNetwork: false })
 })
+
+test("removing the last listener keeps the native subscription", () => {
+  const subscription = { remove: jest.fn() }
+  jest.mocked(addNetworkStateListener).mockReturnValue(subscription)
+  const unsubscribe = createNetworkMonitor().addChangeListener(jest.fn())
+
+  unsubscribe()
+
+  expect(subscription.remove).not.toHaveBeenCalled()
+})

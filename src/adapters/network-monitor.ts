@@ -9,14 +9,18 @@ function toNetworkState({ type }: Network.NetworkState): NetworkState {
 }
 
 export function createNetworkMonitor(): NetworkMonitor {
+  const listeners = new Set<(state: NetworkState) => void>()
+  // Never removed: on iOS, removing the last native listener cancels the monitor permanently.
+  Network.addNetworkStateListener((state) => {
+    for (const listener of listeners) listener(toNetworkState(state))
+  })
+
   return {
     getNetworkState: async () => toNetworkState(await Network.getNetworkStateAsync()),
 
     addChangeListener(listener) {
-      const subscription = Network.addNetworkStateListener((state) =>
-        listener(toNetworkState(state)),
-      )
-      return () => subscription.remove()
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
     },
   }
 }

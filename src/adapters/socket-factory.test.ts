@@ -56,3 +56,12 @@ test("a message is dropped while the socket is connecting", () => {
 
   expect(nativeModule.send).not.toHaveBeenCalled()
 })
+
+test("a socket that opens after it was closed is closed again", () => {
+  const { connection, emitEvent } = openSocket()
+  connection.close()
+
+  emitEvent("websocketOpen")
+
+  expect(nativeModule.close).toHaveBeenCalledTimes(2)
+})

@@ -12,7 +12,9 @@ export function createSocketFactory(): SocketFactory {
     openSocket(url, token, listener) {
       const headers = { Authorization: `Bearer ${token}` }
       const socket = new (WebSocket as NativeWebSocketConstructor)(url, undefined, { headers })
-      socket.onopen = () => listener.onOpen()
+      let isCloseRequested = false
+      // Android ignores close() during the handshake.
+      socket.onopen = () => (isCloseRequested ? socket.close() : listener.onOpen())
       socket.onmessage = ({ data }) => {
         if (typeof data === "string") listener.onMessage(data)
       }
@@ -23,7 +25,10 @@ export function createSocketFactory(): SocketFactory {
         send(data) {
           if (socket.readyState === WebSocket.OPEN) socket.send(data)
         },
-        close: () => socket.close(),
+        close() {
+          isCloseRequested = true
+          socket.close()
+        },
       }
     },
   }

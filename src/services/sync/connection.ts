@@ -83,7 +83,7 @@ export function maintainConnection(context: OutletContext, handler: ConnectionHa
     }
   }
 
-  /** Android also reports a change of signal strength, which must not close a working socket. */
+  /** Android also reports networks that are not in use, which must not close a working socket. */
   function handleNetworkChange({ isOnLocalNetwork }: NetworkState): void {
     // Back on Wi-Fi, the server gets one attempt before queued KOTs print without a number.
     const hasJoinedLocalNetwork = isOnLocalNetwork && !wasOnLocalNetwork
