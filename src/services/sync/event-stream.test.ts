@@ -1,4 +1,4 @@
-import { selectTables } from "@/store/selectors"
+import { selectTables, selectUtcOffsetMinutes } from "@/store/selectors"
 import type { Device } from "@test/device"
 import { buildTable } from "@test/factories"
 import { advanceTime, openRestaurant, reconnect, table } from "@test/restaurant"
@@ -59,4 +59,13 @@ test("after a restore, the snapshot replaces newer records", async () => {
   await reconnect(waiter)
 
   expect(listTableLabels(waiter)).toEqual(["T1"])
+})
+
+test("a change to daylight saving time arrives without an event", async () => {
+  const { server, waiter } = await openRestaurant()
+  server.records.outlet = { ...server.records.outlet!, utcOffsetMinutes: 390 }
+
+  await reconnect(waiter)
+
+  expect(selectUtcOffsetMinutes(waiter.getState())).toBe(390)
 })

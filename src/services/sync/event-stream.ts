@@ -39,6 +39,7 @@ export function createEventStream(context: OutletContext, replica: Replica) {
 
     const records = response.events.map((event) => event.record)
     replica.applyRecords(records, position)
+    replica.applyUtcOffset(response.utcOffsetMinutes)
     if (response.hasMore) await applyMissedChanges()
   }
 

@@ -63,6 +63,14 @@ export function createReplica(context: OutletContext, cache: RecordCache) {
       commitChanges({ ...collections, ...position, outlet: snapshot.outlet, isLoaded: true })
     },
 
+    /** Daylight saving time changes the outlet's offset without a write, and so without an event. */
+    applyUtcOffset(utcOffsetMinutes: number): void {
+      const { outlet } = outletStore.getState()
+      if (outlet && outlet.utcOffsetMinutes !== utcOffsetMinutes) {
+        commitChanges({ outlet: { ...outlet, utcOffsetMinutes } })
+      }
+    },
+
     waitForCache: cache.waitForStorage,
 
     /** Keeps a record that is ahead of the cursor, or one of its earlier events would restore it. */
