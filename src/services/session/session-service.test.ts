@@ -50,6 +50,16 @@ describe("sign-in", () => {
     expect(getSession(waiter).deviceId).toBe(deviceId)
   })
 
+  test("the device id outlives an unreadable token", async () => {
+    const { waiter } = await openRestaurant()
+    const { deviceId } = getSession(waiter)
+    jest.spyOn(waiter.adapters.tokenStorage, "readToken").mockRejectedValue(new Error("no key"))
+
+    await waiter.restart()
+
+    expect(getSession(waiter).deviceId).toBe(deviceId)
+  })
+
   test("a token that survived a reinstall does not sign in", async () => {
     const { waiter } = await openRestaurant()
     waiter.adapters.keyValueStorage.values.clear()

@@ -71,12 +71,12 @@ export function createSessionService(context: DeviceContext, signal: AbortSignal
   }
 
   async function restoreSession(): Promise<void> {
-    let restoredState: Partial<SessionState> = { deviceId: adapters.createUuid() }
+    const restoredState: Partial<SessionState> = { deviceId: adapters.createUuid() }
     await accessStorage(async () => {
-      const deviceId = await sessionStorage.loadDeviceId(adapters)
+      restoredState.deviceId = await sessionStorage.loadDeviceId(adapters)
       const stored = await sessionStorage.loadSession(adapters)
       token = stored?.token ?? null
-      restoredState = { deviceId, ...stored?.session }
+      Object.assign(restoredState, stored?.session)
     })
     sessionStore.setState({ ...restoredState, isRestored: true })
   }
