@@ -7,6 +7,7 @@ from parchi.audit.schemas import AuditAction, AuditEntryQuery
 from parchi.extensions import db
 from parchi.outlets.access import get_current_member, get_current_outlet
 from parchi.outlets.numbering import get_business_date
+from parchi.pagination import fetch_descending_page
 from parchi.schemas import Page
 
 
@@ -37,7 +38,6 @@ def record_audit_entry(
 
 
 def list_audit_entries(filters: AuditEntryQuery) -> Page[AuditEntry]:
-    """Return one page, newest first. The cursor is the id of the previous page's last entry."""
     query = select(AuditEntry).where(AuditEntry.outlet_id == get_current_member().outlet_id)
     if filters.action is not None:
         query = query.where(AuditEntry.action == filters.action)
@@ -47,9 +47,4 @@ def list_audit_entries(filters: AuditEntryQuery) -> Page[AuditEntry]:
         query = query.where(AuditEntry.business_date >= filters.start_date)
     if filters.end_date is not None:
         query = query.where(AuditEntry.business_date <= filters.end_date)
-    if filters.cursor is not None:
-        query = query.where(AuditEntry.id < int(filters.cursor))
-
-    rows = db.session.scalars(query.order_by(AuditEntry.id.desc()).limit(filters.limit + 1)).all()
-    entries = rows[: filters.limit]
-    return Page(entries, str(entries[-1].id) if len(rows) > filters.limit else None)
+    return fetch_descending_page(query, AuditEntry.id, filters)

@@ -1,12 +1,9 @@
-from sqlalchemy import select
-
 from parchi.day_close.models import CashMovement
 from parchi.day_close.periods import check_date_open
 from parchi.day_close.schemas import CreateCashMovementRequest
 from parchi.extensions import db
 from parchi.outlets.access import get_current_member, get_current_outlet
 from parchi.outlets.numbering import get_business_date
-from parchi.reports.queries import ReportScope
 
 
 def create_cash_movement(request: CreateCashMovementRequest) -> CashMovement:
@@ -27,11 +24,3 @@ def create_cash_movement(request: CreateCashMovementRequest) -> CashMovement:
     )
     db.session.add(movement)
     return movement
-
-
-def list_cash_movements(period: ReportScope) -> list[CashMovement]:
-    query = select(CashMovement).where(
-        CashMovement.outlet_id == period.outlet_id,
-        CashMovement.business_date.between(period.start_date, period.end_date),
-    )
-    return list(db.session.scalars(query.order_by(CashMovement.created_at)))

@@ -2,26 +2,25 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import select, union
+from sqlalchemy import union
 
 from parchi.audit.models import AuditEntry
-from parchi.audit.schemas import AuditAction
 from parchi.billing.models import Sale
 from parchi.day_close.models import CashMovement
+from parchi.day_close.queries import select_cash_movements
 from parchi.error_codes import ErrorCode
 from parchi.errors import ConflictError
 from parchi.extensions import db
 from parchi.outlets.models import Outlet
 from parchi.outlets.numbering import get_business_date, get_calendar_business_date
-from parchi.reports.queries import ReportScope
-
-# These change a summary even on a date without sales.
-SUMMARIZED_ACTIONS = (
-    AuditAction.LINE_CANCELLED,
-    AuditAction.BILL_VOIDED,
-    AuditAction.BILL_WRITTEN_OFF,
-    AuditAction.PAYMENT_CORRECTED,
+from parchi.reports.adjustment_reports import (
+    IS_VOIDED_BEFORE_PAYMENT,
+    VOID_DATE,
+    select_line_cancellations,
+    select_void_bills,
 )
+from parchi.reports.queries import ReportScope
+from parchi.reports.sales_reports import PAYMENT_ENTRIES, select_payment_entries, select_sales
 
 
 def get_first_open_date(outlet: Outlet) -> date:
@@ -58,15 +57,12 @@ def get_default_period(outlet: Outlet) -> ReportScope:
 
 def list_active_open_dates(outlet: Outlet, end_date: date) -> list[date]:
     """Return the open dates up to `end_date` that have something to summarize."""
-    activity = union(
-        select(Sale.outlet_id, Sale.business_date),
-        select(CashMovement.outlet_id, CashMovement.business_date),
-        select(AuditEntry.outlet_id, AuditEntry.business_date).where(
-            AuditEntry.action.in_(SUMMARIZED_ACTIONS)
-        ),
-    ).subquery()
-    query = select(activity.c.business_date).where(
-        activity.c.outlet_id == outlet.id,
-        activity.c.business_date.between(get_first_open_date(outlet), end_date),
+    scope = ReportScope(outlet.id, get_first_open_date(outlet), end_date)
+    query = union(
+        select_sales(scope).with_only_columns(Sale.business_date),
+        select_payment_entries(scope).with_only_columns(PAYMENT_ENTRIES.c.business_date),
+        select_void_bills(scope).where(~IS_VOIDED_BEFORE_PAYMENT).with_only_columns(VOID_DATE),
+        select_line_cancellations(scope).with_only_columns(AuditEntry.business_date),
+        select_cash_movements(scope).with_only_columns(CashMovement.business_date),
     )
     return list(db.session.scalars(query))

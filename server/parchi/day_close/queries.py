@@ -2,20 +2,20 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from parchi.day_close.models import DayClose
+from parchi.day_close.models import CashMovement, DayClose
 from parchi.extensions import db
 from parchi.outlets.access import create_not_found_error, get_current_member
+from parchi.pagination import fetch_descending_page
+from parchi.reports.queries import ReportScope
 from parchi.schemas import Page, PageQuery
 
 
 def select_day_closes() -> Select[DayClose]:
-    """Select the request outlet's closes, newest first."""
-    outlet_id = get_current_member().outlet_id
-    return select(DayClose).where(DayClose.outlet_id == outlet_id).order_by(DayClose.number.desc())
+    return select(DayClose).where(DayClose.outlet_id == get_current_member().outlet_id)
 
 
 def find_latest_day_close() -> DayClose | None:
-    return db.session.scalar(select_day_closes().limit(1))
+    return db.session.scalar(select_day_closes().order_by(DayClose.number.desc()).limit(1))
 
 
 def get_day_close(day_close_id: UUID) -> DayClose:
@@ -26,10 +26,16 @@ def get_day_close(day_close_id: UUID) -> DayClose:
 
 
 def list_day_closes(page: PageQuery) -> Page[DayClose]:
-    """Return one page. The cursor is the number of the previous page's last close."""
-    query = select_day_closes().limit(page.limit)
-    if page.cursor is not None:
-        query = query.where(DayClose.number < int(page.cursor))
-    day_closes = db.session.scalars(query).all()
-    has_earlier_close = bool(day_closes) and day_closes[-1].number > 1
-    return Page(day_closes, str(day_closes[-1].number) if has_earlier_close else None)
+    return fetch_descending_page(select_day_closes(), DayClose.number, page)
+
+
+def select_cash_movements(period: ReportScope) -> Select[CashMovement]:
+    return select(CashMovement).where(
+        CashMovement.outlet_id == period.outlet_id,
+        CashMovement.business_date.between(period.start_date, period.end_date),
+    )
+
+
+def list_cash_movements(period: ReportScope) -> list[CashMovement]:
+    query = select_cash_movements(period).order_by(CashMovement.created_at)
+    return list(db.session.scalars(query))

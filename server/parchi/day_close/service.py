@@ -7,9 +7,8 @@ from parchi.billing.ledger import get_sales_totals
 from parchi.billing.schemas import PaymentMode
 from parchi.billing.service import check_expected_total
 from parchi.day_close import periods
-from parchi.day_close.cash_movements import list_cash_movements
 from parchi.day_close.models import DayClose, PendingSummaryEmail
-from parchi.day_close.queries import find_latest_day_close
+from parchi.day_close.queries import find_latest_day_close, list_cash_movements
 from parchi.day_close.schemas import (
     CashCount,
     CashMovementResponse,
@@ -21,11 +20,10 @@ from parchi.day_close.schemas import (
 from parchi.day_close.sections import build_cash_section, build_notes, build_sales_sections
 from parchi.extensions import db
 from parchi.members.presence import list_offline_devices
+from parchi.members.service import list_owners
 from parchi.orders.models import ACTIVE_STATUSES, Order
 from parchi.outlets.access import get_current_device_id, get_current_member, get_current_outlet
-from parchi.outlets.models import Member, Outlet
-from parchi.outlets.roles import Role
-from parchi.outlets.schemas import MemberStatus
+from parchi.outlets.models import Outlet
 from parchi.outlets.service import publish_outlet
 from parchi.reports.queries import ReportScope
 
@@ -74,8 +72,8 @@ def close_day(request: CloseDayRequest) -> DayClose:
     )
     db.session.add(day_close)
     db.session.add_all(
-        PendingSummaryEmail(day_close_id=day_close.id, recipient=email)
-        for email in list_owner_emails(outlet)
+        PendingSummaryEmail(day_close_id=day_close.id, recipient=owner.email)
+        for owner in list_owners(outlet.id)
     )
     outlet.last_closed_business_date = day_close.business_date
     publish_outlet(outlet)
@@ -126,12 +124,3 @@ def list_other_offline_devices(outlet: Outlet, period: ReportScope) -> list[Offl
         for device in list_offline_devices(outlet.id, since=day_start)
         if device.device_id != get_current_device_id()
     ]
-
-
-def list_owner_emails(outlet: Outlet) -> list[str]:
-    query = select(Member.email).where(
-        Member.outlet_id == outlet.id,
-        Member.role == Role.OWNER,
-        Member.status == MemberStatus.ACTIVE,
-    )
-    return list(db.session.scalars(query))

@@ -34,6 +34,10 @@ def list_members(outlet_id: UUID) -> list[Member]:
     return list(db.session.scalars(MEMBERS_QUERY, {"outlet_id": outlet_id}))
 
 
+def list_owners(outlet_id: UUID) -> list[Member]:
+    return [member for member in list_members(outlet_id) if describe_access(member) is Role.OWNER]
+
+
 def update_member(member_id: UUID, request: UpdateMemberRequest) -> Member:
     caller = reload_current_member()
     is_own_name_change = member_id == caller.id and request.model_fields_set == {"display_name"}
@@ -75,7 +79,6 @@ def describe_access(member: Member) -> Role | MemberStatus:
 
 
 def check_owner_remains(changed_member: Member) -> None:
-    members = list_members(changed_member.outlet_id)
-    if not any(describe_access(member) is Role.OWNER for member in members):
+    if not list_owners(changed_member.outlet_id):
         message = f"member_id={changed_member.id} is the last owner; add another owner first"
         raise ConflictError(ErrorCode.LAST_OWNER, message)

@@ -1,7 +1,15 @@
 from functools import partial
 
-from tests.support.billing import create_bill, settle_bill
-from tests.support.client import create_id, read_error
+import pytest
+
+from tests.support.billing import (
+    correct_payment,
+    create_bill,
+    settle_bill,
+    void_bill,
+    write_off_bill,
+)
+from tests.support.client import build_line, create_id, read_error
 from tests.support.concurrency import run_concurrently
 from tests.support.day_close import (
     FRIDAY,
@@ -11,6 +19,7 @@ from tests.support.day_close import (
     format_ist_time,
     get_preview,
     post_day_close,
+    record_cash_movement,
 )
 
 
@@ -63,6 +72,52 @@ def test_morning_preview_proposes_only_date_left_open(counter, cash_bill, time_m
     time_machine.move_to(format_ist_time(FRIDAY, "09:00"))
 
     assert get_period(get_preview(counter)) == (THURSDAY, THURSDAY)
+
+
+def test_morning_correction_of_open_date_does_not_propose_new_date(owner, cash_bill, time_machine):
+    time_machine.move_to(format_ist_time(FRIDAY, "09:00"))
+
+    correct_payment(owner, cash_bill["payments"][0], "upi")
+
+    assert get_period(get_preview(owner)) == (THURSDAY, THURSDAY)
+
+
+def test_period_includes_date_whose_only_sale_was_voided_later(owner, cash_bill, time_machine):
+    time_machine.move_to(format_ist_time(FRIDAY))
+    void_bill(owner, cash_bill)
+
+    assert get_period(close_day(owner, FRIDAY)) == (THURSDAY, FRIDAY)
+
+
+def test_period_includes_date_with_only_a_correction_of_closed_date(owner, cash_bill, time_machine):
+    close_day(owner, THURSDAY)
+    correct_payment(owner, cash_bill["payments"][0], "upi")
+    time_machine.move_to(format_ist_time(SATURDAY))
+
+    assert get_period(close_day(owner, SATURDAY)) == (FRIDAY, SATURDAY)
+
+
+def record_write_off(client, item):
+    write_off_bill(client, create_bill(client, item))
+
+
+def record_line_cancellation(client, item):
+    line = build_line(item)
+    client.cancel_line(client.open_sent_order(None, [line]), line, 1)
+
+
+def record_cash_out(client, _item):
+    record_cash_movement(client, "out", "50.00")
+
+
+@pytest.mark.parametrize(
+    "record_activity", [record_write_off, record_line_cancellation, record_cash_out]
+)
+def test_period_includes_active_date_without_sales(owner, dosa, time_machine, record_activity):
+    record_activity(owner, dosa)
+    time_machine.move_to(format_ist_time(FRIDAY))
+
+    assert get_period(close_day(owner, FRIDAY)) == (THURSDAY, FRIDAY)
 
 
 def test_closing_earlier_date_leaves_current_date_open(counter, cash_bill, dosa, time_machine):
