@@ -3,17 +3,19 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
+from parchi.clock import get_current_time
 from parchi.error_codes import ErrorCode
 from parchi.errors import ConflictError, InvalidInputError
 from parchi.extensions import db
-from parchi.kots.board import refresh_card
+from parchi.kots.board import publish_kot, refresh_card
+from parchi.kots.models import Kot
 from parchi.orders import states
 from parchi.orders.lines import attach_lines, get_active_line, take_quantity
 from parchi.orders.models import Order, OrderLine
 from parchi.orders.queries import find_main_table_order, find_order, get_order
 from parchi.orders.schemas import OrderType
 from parchi.orders.service import add_order, alias_order
-from parchi.outlets.access import get_outlet_record
+from parchi.outlets.access import get_outlet_record, select_outlet_records
 from parchi.outlets.events import get_write_cursor
 from parchi.tables.models import Table
 from parchi.tables.schemas import TableState
@@ -54,6 +56,7 @@ def move_order(order_id: UUID, request: MoveOrderRequest) -> Order:
     db.session.flush()
     states.refresh_table_state(source_table)
     states.refresh_table_state(table)
+    move_cards(order, target)
     refresh_cards(lines)
     return target
 
@@ -85,9 +88,6 @@ def split_order(order_id: UUID, request: SplitOrderRequest) -> Order:
     child.parent_order_id = order.parent_order_id or order.id
     child.token_number = order.token_number
     transfer_selection(order, child, request.lines, request.base_cursor)
-    # The sale stays with the table's waiter, whoever splits the bill.
-    child.waiter_id, child.waiter_name = order.waiter_id, order.waiter_name
-    child.opened_at = order.opened_at
     return child
 
 
@@ -136,7 +136,12 @@ def transfer_selection(
         take_quantity(order, get_active_line(order, selection.line_id), selection.qty)
         for selection in selections
     ]
+    is_new_order = not target.lines
     transfer_lines(order, target, lines)
+    if is_new_order:
+        # The sale stays with the order's waiter, whoever splits or moves it.
+        target.waiter_id, target.waiter_name = order.waiter_id, order.waiter_name
+        target.opened_at = order.opened_at
     refresh_cards(lines)
 
 
@@ -145,6 +150,16 @@ def transfer_lines(order: Order, target: Order, lines: Sequence[OrderLine]) -> N
     attach_lines(target, lines)
     for line in lines:
         order.lines.remove(line)
+
+
+def move_cards(order: Order, target: Order) -> None:
+    """Show the new table on every card of `order`, including those of cancelled lines."""
+    query = select_outlet_records(Kot).where(
+        Kot.order_id == order.id, Kot.live_until > get_current_time()
+    )
+    for kot in db.session.scalars(query):
+        kot.order_id, kot.table_label = target.id, target.table_label
+        publish_kot(kot)
 
 
 def refresh_cards(lines: Sequence[OrderLine]) -> None:

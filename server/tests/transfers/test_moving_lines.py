@@ -52,3 +52,13 @@ def test_unsent_line_cannot_be_divided(waiter, table, second_table, naan):
     order = waiter.open_order(table, [build_line(naan, 3)])
 
     assert read_error(post_line_move(waiter, order, second_table, 1)) == (409, "line_not_sent")
+
+
+def test_lines_moved_to_free_table_keep_their_waiter(counter, order, second_table):
+    assert post_line_move(counter, order, second_table, 1).json["waiterId"] == order["waiterId"]
+
+
+def test_occupied_table_keeps_its_own_waiter(second_waiter, counter, order, second_table, naan):
+    target = second_waiter.open_sent_order(second_table, [build_line(naan)])
+
+    assert post_line_move(counter, order, second_table, 1).json["waiterId"] == target["waiterId"]

@@ -27,6 +27,22 @@ def test_move_changes_card_but_not_ticket_header(waiter, order, second_table):
     assert (kot["tableLabel"], kot["header"]["tableLabel"]) == ("T2", "T1")
 
 
+def test_move_changes_table_of_cancel_card(waiter, order, second_table):
+    cancel_kot = waiter.cancel_line(order, order["lines"][0], 1)
+
+    post_move(waiter, order, second_table)
+
+    assert waiter.get_kot(cancel_kot)["tableLabel"] == "T2"
+
+
+def test_merge_changes_table_of_fully_cancelled_card(waiter, order, target_order, second_table):
+    waiter.cancel_line(order, order["lines"][0], 3)
+
+    post_move(waiter, order, second_table)
+
+    assert {kot["tableLabel"] for kot in waiter.get("/kots").json["items"]} == {"T2"}
+
+
 def test_move_replaces_an_order_without_lines(waiter, order, second_table):
     empty_order = waiter.open_order(second_table)
 
