@@ -5,8 +5,10 @@ from dataclasses import dataclass, field
 from functools import partial
 from typing import Any
 
+from parchi.errors import ApiError
 from parchi.menu_import import cells
 from parchi.menu_import.columns import REQUIRED_COLUMNS, Row, list_missing_columns, resolve_columns
+from parchi.menu_import.csv_reader import read_csv
 from parchi.menu_import.errors import CellError, ImportFileError
 from parchi.menu_import.schemas import (
     ImportColumn,
@@ -16,9 +18,11 @@ from parchi.menu_import.schemas import (
     ImportRowError,
     ItemValues,
 )
-from parchi.menu_import.sheets import Sheet, read_sheets
+from parchi.menu_import.sheets import Sheet
+from parchi.menu_import.xlsx_reader import read_workbook
 from parchi.record_rules import normalize_name
 
+ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_REPORTED_VALUE_LENGTH = 100
 # A single "12,50" may be a mistyped 1,250; several show the file's convention.
 MIN_DECIMAL_COMMA_COUNT = 2
@@ -49,6 +53,17 @@ def parse_menu_file(content: bytes) -> MenuFile:
         elif sheet.name and sheet.header.cells:
             menu_file.ignored_sheets.append(sheet.name)
     return menu_file
+
+
+def read_sheets(content: bytes) -> list[Sheet]:
+    try:
+        return read_workbook(content) if content.startswith(ZIP_SIGNATURE) else [read_csv(content)]
+    except ApiError:
+        raise
+    # openpyxl has no common base class for the errors that a malformed workbook causes.
+    except Exception as error:
+        message = f"file is not a valid CSV or XLSX file: {type(error).__name__}"
+        raise ImportFileError(ImportFileCause.UNREADABLE, message) from error
 
 
 def check_sheets_have_items(sheets: list[Sheet]) -> None:

@@ -4,6 +4,7 @@ from gevent import get_hub
 from gevent.util import wrap_errors
 
 from parchi.errors import ApiError
+from parchi.extensions import db
 from parchi.menu_import import service
 from parchi.menu_import.current_menu import list_export_rows
 from parchi.menu_import.limits import MAX_UPLOAD_BYTES
@@ -19,8 +20,10 @@ blueprint = APIBlueprint("menu_import", __name__)
 
 
 @blueprint.before_request
-def set_upload_limit() -> None:
+def receive_upload() -> None:
+    """Wait for the file before the first query, so a stalled upload holds no connection."""
     request.max_content_length = MAX_UPLOAD_BYTES
+    request.get_data(parse_form_data=True)
 
 
 @blueprint.post("/menu-items/import")
@@ -33,6 +36,8 @@ def import_menu(query: ImportMenuQuery, body: ImportMenuRequest) -> ImportMenuRe
 
     With `dryRun`, nothing is saved and invalid rows are listed in `errors`.
     """
+    # Parsing can take seconds, so the connection that authorized the request is released first.
+    db.session.commit()
     content = body.file.read()
     menu_file = parse_in_thread(content)
     if query.dry_run:

@@ -51,6 +51,12 @@ def test_rupee_sign_in_english_text_is_decoded_as_utf_8():
     assert parse_items(content)[0] == ("Butter Chicken", "130.00", "Rice")
 
 
+def test_zero_width_joiner_is_preserved():
+    name = "पुर्\u200dया"
+
+    assert parse_items(build_csv(f"{name},60,Mains")) == [(name, "60.00", "Mains")]
+
+
 def test_indian_scripts_are_preserved():
     assert parse_items(build_csv("पनीर टिक्का,₹260,தோசை")) == [("पनीर टिक्का", "260.00", "தோசை")]
 
@@ -67,6 +73,7 @@ def test_indian_scripts_are_preserved():
         pytest.param("Menu; 2027\n\nName,Price,Category\nDosa,120.50,Mains", id="title rows"),
         pytest.param("Name,Price,Category\n\n, ,\nDosa,120.50,Mains\n,,\n", id="blank rows"),
         pytest.param("No,Name,Price,Category\n1,Dosa,120.50,Mains\n2,,,", id="numbered blank row"),
+        pytest.param("Name,Price,Category\n\u200bDosa,\u200e120.50,Mains\u202c", id="pasted text"),
         pytest.param("item_name,price_inr,category\nDosa,120.50,Mains", id="underscores"),
         pytest.param(",Name,Price,Category,\n,Dosa,120.50,Mains,,", id="blank columns"),
         pytest.param('Name, Price, Category\n Dosa , "120.50",\u00a0Mains', id="padding"),
@@ -145,8 +152,10 @@ def test_two_price_columns_are_ambiguous():
     assert get_file_error_details(content)["columns"] == ["Price (half)", "Price (full)"]
 
 
-def test_unclosed_quote_is_reported_with_its_row():
-    content = build_csv('Tea,20,Drinks,"Hot', DOSA_LINE, header="Name,Price,Category,Notes")
+@pytest.mark.parametrize("later_row_count", [1, limits.MAX_ITEM_ROWS - 1])
+def test_unclosed_quote_is_reported_with_its_row(later_row_count):
+    later_rows = [f"{DOSA_LINE},With sambar and chutney"] * later_row_count
+    content = build_csv('Tea,20,Drinks,"Hot', *later_rows, header="Name,Price,Category,Notes")
 
     details = get_file_error_details(content)
 

@@ -27,12 +27,19 @@ def test_oversized_chunked_body_is_refused(api_process, waiter):
     assert response.status_code == 413
 
 
-def test_stalled_request_bodies_hold_no_database_connections(api_process, settings, waiter):
-    headers = waiter.headers | {"Content-Length": "100"}
+@pytest.mark.parametrize(
+    ("path", "content_type"),
+    [("/orders", "application/json"), ("/menu-items/import", "multipart/form-data; boundary=part")],
+)
+def test_stalled_request_bodies_hold_no_database_connections(
+    api_process, settings, owner, path, content_type
+):
+    headers = owner.headers | {"Content-Length": "100", "Content-Type": content_type}
+
     with ExitStack() as stack:
         for _ in range(2 * settings.database_pool_size):
             connection = HTTPConnection(LOOPBACK_HOST, api_process.port)
-            stack.enter_context(closing(connection)).request("POST", "/orders", b"{", headers)
+            stack.enter_context(closing(connection)).request("POST", path, b"{", headers)
 
         assert api_process.request("GET", "/health").status_code == 200
 
