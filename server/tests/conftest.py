@@ -10,6 +10,8 @@ from parchi import create_app
 from parchi.config import Settings
 from parchi.extensions import db
 from tests.support.accounts import UserClient
+from tests.support.billing import create_bill
+from tests.support.client import build_line
 from tests.support.database import REDIS_URL, create_redis_key_prefix, create_temporary_database
 from tests.support.factories import OutletFactory
 from tests.support.mail import start_smtp_server
@@ -121,5 +123,27 @@ def table(outlet):
 
 
 @pytest.fixture
+def second_table(outlet):
+    return outlet.create_table("T2")
+
+
+@pytest.fixture
+def bar(outlet):
+    return outlet.create_station("Bar")
+
+
+@pytest.fixture
 def dosa(outlet):
     return outlet.create_item("Masala Dosa", "120.00")
+
+
+@pytest.fixture
+def send_kot(waiter, table, dosa):
+    order = waiter.open_order(table)
+    return lambda **fields: waiter.send_kot(order, [build_line(dosa)], **fields)
+
+
+@pytest.fixture
+def bill(waiter, table, dosa):
+    """An unpaid bill of 252.00."""
+    return create_bill(waiter, dosa, table=table)

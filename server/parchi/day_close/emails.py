@@ -12,7 +12,7 @@ def create_summary_message(day_close: DayClose, recipient: str) -> Message:
     context = {
         "number": day_close.number,
         "period": period,
-        "byline": format_byline(day_close),
+        "subtitle": format_subtitle(day_close),
         "summary": summary,
     }
     return Message(
@@ -23,7 +23,7 @@ def create_summary_message(day_close: DayClose, recipient: str) -> Message:
     )
 
 
-def format_byline(day_close: DayClose) -> str:
+def format_subtitle(day_close: DayClose) -> str:
     summary = day_close.summary
     time_zone = timezone(timedelta(minutes=summary.utc_offset_minutes))
     closed_at = day_close.closed_at.astimezone(time_zone)

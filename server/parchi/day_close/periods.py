@@ -49,7 +49,7 @@ def get_closable_period(outlet: Outlet, business_date: date) -> ReportScope:
 
 
 def get_default_period(outlet: Outlet) -> ReportScope:
-    """End at the last activity, so that catching up in the morning leaves the new day open."""
+    """End at the last active date, so that a close on the next morning leaves that day open."""
     latest_date = find_latest_closable_date(outlet) or get_business_date(outlet)
     dates = list_active_open_dates(outlet, latest_date) or [latest_date]
     return ReportScope(outlet.id, min(dates), max(dates))

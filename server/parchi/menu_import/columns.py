@@ -12,7 +12,7 @@ from parchi.menu_import.schemas import ImportColumn, ImportFileCause
 
 REQUIRED_COLUMNS = (ImportColumn.NAME, ImportColumn.PRICE, ImportColumn.CATEGORY)
 
-# Each column takes the first pattern that some heading matches, so "Item name" outranks "Item".
+# Each column takes the first pattern that some heading matches, so "Item name" precedes "Item".
 HEADING_PATTERNS = {
     ImportColumn.NAME: (
         r"name",

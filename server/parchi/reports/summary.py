@@ -1,4 +1,4 @@
-"""The headline figures of one business date."""
+"""The sales totals and averages of one business date."""
 
 from datetime import date
 

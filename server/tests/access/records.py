@@ -1,7 +1,8 @@
 from functools import cached_property
 
 from tests.support.billing import create_bill, settle_bill
-from tests.support.client import build_line, create_id, read_success
+from tests.support.client import build_line, create_id
+from tests.support.day_close import close_day, record_cash_movement
 
 NEW_ID_PREFIX = "new_"
 
@@ -93,11 +94,8 @@ class OutletRecords:
 
     @cached_property
     def cash_movement(self):
-        body = {"id": create_id(), "direction": "in", "amount": "100.00", "reason": "Change"}
-        return read_success(self.owner.post("/cash-movements", body))
+        return record_cash_movement(self.owner, "in", "100.00")
 
     @cached_property
     def day_close(self):
-        cash = {"openingCash": "0.00", "countedCash": "252.00"}
-        body = {"id": create_id(), "businessDate": self.business_date, **cash}
-        return read_success(self.owner.post("/day-closes", body))
+        return close_day(self.owner, self.business_date)

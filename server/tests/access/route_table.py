@@ -1,4 +1,4 @@
-"""Who may call each route. It is written by hand, so that it checks the routes' decorators."""
+"""Who may call each route. It is independent of the routes' decorators, which it checks."""
 
 from tests.access.route import Route
 

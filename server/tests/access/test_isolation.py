@@ -19,6 +19,10 @@ def read_live_records(records):
     return {name: value for name, value in snapshot.items() if isinstance(value, list | dict)}
 
 
+def list_ids(client, path):
+    return [record["id"] for record in read_success(client.get(path))["items"]]
+
+
 def send_with_id(route, records, position, record_id):
     """Send the route's valid request as the owner, with `record_id` at one position."""
     request = route.resolve_placeholders(
@@ -27,10 +31,15 @@ def send_with_id(route, records, position, record_id):
     return request.send_request(records.owner)
 
 
-def is_unknown_id_ignored(route, position):
-    """Deleting a missing line, or reporting a missing print job, succeeds and changes nothing."""
-    is_print_result = route.request_line.endswith("/print-results") and position.endswith("printer")
-    return is_print_result or position == "unsent_line"
+def get_expected_status(route, position):
+    is_job_printer = position.endswith("printer") and "/printers/" not in route.request_line
+    if is_job_printer:
+        # A missing print job cannot be claimed, and its result is ignored.
+        return 409 if route.request_line.endswith("/claim-print") else 200
+    if position.startswith(NEW_ID_PREFIX):
+        return 409
+    # Deleting a missing line succeeds, and an unknown option is invalid input.
+    return {"unsent_line": 200, "option": 422}.get(position, 404)
 
 
 @pytest.mark.parametrize(("route", "position"), ID_POSITIONS, ids=str)
@@ -41,9 +50,31 @@ def test_id_of_other_outlet_gives_no_access(records, other_outlet, route, positi
 
     response = send_with_id(route, records, position, foreign_id)
 
-    expected_statuses = [200] if is_unknown_id_ignored(route, position) else [404, 409, 422]
-    assert response.status_code in expected_statuses, response.text
+    assert response.status_code == get_expected_status(route, position), response.text
     assert read_live_records(other_records) == expected_records
+
+
+@pytest.mark.parametrize(
+    ("path", "record_name"),
+    [
+        ("/members", "member"),
+        ("/stations", "station"),
+        ("/categories", "category"),
+        ("/option-groups", "option_group"),
+        ("/menu-items", "item"),
+        ("/tables", "table"),
+        ("/printers", "printer"),
+        ("/orders", "order"),
+        ("/kots", "kot"),
+        ("/bills", "bill"),
+        ("/day-closes", "day_close"),
+    ],
+)
+def test_record_is_listed_only_in_its_outlet(records, other_outlet, path, record_name):
+    record_id = records.get_value(record_name)
+
+    assert record_id in list_ids(records.owner, path)
+    assert record_id not in list_ids(other_outlet.create_client("owner"), path)
 
 
 def test_replay_by_forbidden_role_is_refused(outlet, owner, waiter):

@@ -8,7 +8,7 @@ from werkzeug.security import check_password_hash
 from parchi.auth.models import SignInCode
 from parchi.extensions import db
 from tests.support.accounts import create_wrong_code
-from tests.support.client import create_id, read_error, read_success
+from tests.support.client import create_id, list_invalid_fields, read_error, read_success
 from tests.support.concurrency import run_concurrently
 
 
@@ -45,7 +45,7 @@ def test_address_on_private_domain_can_sign_in(create_user):
 def test_invalid_address_is_named_in_error(create_user, email):
     response = create_user(email=email).request_code()
 
-    assert (response.status_code, list(response.json["details"]["fields"])) == (422, ["email"])
+    assert list_invalid_fields(response) == ["email"]
 
 
 def test_session_keeps_given_device_id(user):

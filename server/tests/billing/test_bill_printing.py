@@ -1,8 +1,8 @@
 import pytest
 
-from tests.billing.dates import NEXT_LUNCH_TIME
 from tests.support.billing import create_bill, settle_bill, void_bill
 from tests.support.client import read_error, read_success
+from tests.support.dates import FRIDAY, format_ist_time
 
 
 @pytest.fixture(autouse=True)
@@ -59,23 +59,25 @@ def test_void_discards_unprinted_jobs(owner, bill):
 
 
 @pytest.mark.parametrize("action", ["claim-print", "print-results", "reprint"])
-def test_waiter_cannot_read_an_earlier_bill_by_printing_it(clock, waiter, settled_bill, action):
-    clock.move_to(NEXT_LUNCH_TIME)
+def test_waiter_cannot_read_an_earlier_bill_by_printing_it(
+    time_machine, waiter, settled_bill, action
+):
+    time_machine.move_to(format_ist_time(FRIDAY))
 
     response = waiter.post(f"/bills/{settled_bill['id']}/{action}", {"results": []})
 
     assert read_error(response) == (403, "role_forbidden")
 
 
-def test_waiter_can_report_own_attempt_on_a_later_date(clock, waiter, dosa):
+def test_waiter_can_report_own_attempt_on_a_later_date(time_machine, waiter, dosa):
     bill = settle_bill(waiter, create_bill(waiter, dosa, claimPrint=True))
-    clock.move_to(NEXT_LUNCH_TIME)
+    time_machine.move_to(format_ist_time(FRIDAY))
 
     assert report_result(waiter, bill, "printed")["printStatus"] == "printed"
 
 
-def test_reprint_returns_an_old_bill_to_the_snapshot(clock, counter, settled_bill):
-    clock.move_to(NEXT_LUNCH_TIME)
+def test_reprint_returns_an_old_bill_to_the_snapshot(time_machine, counter, settled_bill):
+    time_machine.move_to(format_ist_time(FRIDAY))
 
     reprinted_bill = reprint_bill(counter, settled_bill)
 

@@ -17,6 +17,10 @@ from tests.support.billing import create_bill
         "TRUNCATE payments",
         "DELETE FROM audit_entries",
         "UPDATE audit_entries SET reason = ''",
+        "DELETE FROM cash_movements",
+        "UPDATE cash_movements SET reason = ''",
+        "DELETE FROM day_closes",
+        "UPDATE day_closes SET number = 0",
     ],
 )
 def test_financial_records_are_protected(app, statement):

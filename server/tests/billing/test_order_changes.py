@@ -10,8 +10,9 @@ from tests.support.billing import (
     post_payments,
     settle_bill,
 )
-from tests.support.client import build_line, create_id, read_error, read_success
+from tests.support.client import build_line, read_error, read_success
 from tests.support.concurrency import run_concurrently
+from tests.support.transfers import post_move, post_split
 
 
 @pytest.fixture
@@ -19,21 +20,8 @@ def billed_order(waiter, bill):
     return get_bill_order(waiter, bill)
 
 
-def put_line(client, order, item, **fields):
-    return client.put(f"/orders/{order['id']}/lines/{create_id()}", build_line(item, **fields))
-
-
-def move_order(client, order, table):
-    return read_success(client.post(f"/orders/{order['id']}/move", {"tableId": str(table.id)}))
-
-
-def split_one_dosa(client, order):
-    body = {"lines": [{"lineId": order["lines"][0]["id"], "qty": 1}]}
-    return read_success(client.post(f"/orders/{order['id']}/split", body))
-
-
 def test_added_line_voids_bill_with_reason_and_user(second_waiter, bill, billed_order, dosa):
-    put_line(second_waiter, billed_order, dosa)
+    second_waiter.put_line(billed_order, build_line(dosa))
 
     voided_bill = get_bill(second_waiter, bill)
     assert voided_bill["status"] == "void"
@@ -42,7 +30,7 @@ def test_added_line_voids_bill_with_reason_and_user(second_waiter, bill, billed_
 
 
 def test_added_line_reopens_order(outlet, waiter, table, billed_order, dosa):
-    order = read_success(put_line(waiter, billed_order, dosa))
+    order = read_success(waiter.put_line(billed_order, build_line(dosa)))
 
     assert (order["status"], outlet.get_table_state(table)) == ("open", "occupied")
 
@@ -60,7 +48,9 @@ def test_cancelled_line_voids_bill(waiter, bill, billed_order):
 
 
 def test_refused_change_leaves_bill_unpaid(outlet, waiter, bill, billed_order):
-    response = put_line(waiter, billed_order, outlet.create_item("Kulfi", available=False))
+    response = waiter.put_line(
+        billed_order, build_line(outlet.create_item("Kulfi", available=False))
+    )
 
     assert (response.status_code, get_bill(waiter, bill)["status"]) == (409, "unpaid")
 
@@ -110,7 +100,7 @@ def test_order_queued_before_settlement_does_not_join_next_party(outlet, waiter,
 
 def test_settlement_frees_the_table_that_the_order_moved_to(outlet, waiter, bill, billed_order):
     second_table = outlet.create_table("T2")
-    move_order(waiter, billed_order, second_table)
+    read_success(post_move(waiter, billed_order, second_table))
 
     settle_bill(waiter, bill)
 
@@ -122,7 +112,7 @@ class TestMergeOfBilledOrders:
     def target_bill(self, outlet, waiter, billed_order, dosa):
         target_table = outlet.create_table("T2")
         target_bill = create_bill(waiter, dosa, qty=3, table=target_table)
-        move_order(waiter, billed_order, target_table)
+        read_success(post_move(waiter, billed_order, target_table))
         return target_bill
 
     def test_both_bills_are_voided(self, waiter, bill, target_bill):
@@ -133,14 +123,14 @@ class TestMergeOfBilledOrders:
 
 
 def test_split_voids_unpaid_bill(waiter, bill, billed_order):
-    split_one_dosa(waiter, billed_order)
+    post_split(waiter, billed_order, 1)
 
     assert get_bill(waiter, bill)["status"] == "void"
 
 
 @pytest.mark.parametrize("is_parent_first", [True, False])
 def test_table_is_free_only_after_every_part_settles(outlet, waiter, table, order, is_parent_first):
-    child = split_one_dosa(waiter, order)
+    child = read_success(post_split(waiter, order, 1))
     parts = [order, child] if is_parent_first else [child, order]
     bills = [generate_bill(waiter, part) for part in parts]
 

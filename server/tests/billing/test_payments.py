@@ -4,12 +4,10 @@ import pytest
 
 from tests.support.billing import (
     build_payment,
-    correct_payment,
     create_bill,
     get_amount_by_mode,
     get_bill,
     get_bill_order,
-    post_correction,
     post_payments,
     settle_bill,
     void_bill,
@@ -107,46 +105,3 @@ def test_void_bill_cannot_be_settled(owner, bill):
     void_bill(owner, bill)
 
     assert read_error(post_payments(owner, bill, cash="252.00")) == (409, "bill_void")
-
-
-class TestModeCorrection:
-    @pytest.fixture
-    def upi_payment(self, settled_bill):
-        return settled_bill["payments"][0]
-
-    def test_wrong_payment_is_voided_and_replaced(self, owner, upi_payment):
-        payments = correct_payment(owner, upi_payment, "card")["payments"]
-
-        assert [(row["mode"], row["amount"], row["voided"]) for row in payments] == [
-            ("upi", "200.00", True),
-            ("cash", "52.00", False),
-            ("card", "200.00", False),
-        ]
-
-    def test_counter_is_forbidden(self, counter, upi_payment):
-        assert read_error(post_correction(counter, upi_payment, "card")) == (403, "role_forbidden")
-
-    def test_unchanged_mode_is_refused(self, owner, upi_payment):
-        assert read_error(post_correction(owner, upi_payment, "upi")) == (422, "validation_failed")
-
-    def test_corrected_payment_is_refused(self, owner, upi_payment):
-        correct_payment(owner, upi_payment, "card")
-
-        assert read_error(post_correction(owner, upi_payment, "cash")) == (409, "version_conflict")
-
-    def test_existing_replacement_id_is_refused(self, owner, upi_payment):
-        response = post_correction(owner, upi_payment, "card", id=upi_payment["id"])
-
-        assert read_error(response) == (409, "duplicate_id")
-
-    def test_payment_of_another_bill_is_not_found(self, owner, dosa, upi_payment):
-        other_bill = settle_bill(owner, create_bill(owner, dosa))
-
-        response = post_correction(owner, upi_payment | {"billId": other_bill["id"]}, "card")
-
-        assert read_error(response) == (404, "not_found")
-
-    def test_void_bill_is_refused(self, owner, settled_bill, upi_payment):
-        void_bill(owner, settled_bill)
-
-        assert read_error(post_correction(owner, upi_payment, "card")) == (409, "bill_void")

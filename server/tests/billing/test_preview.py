@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from parchi.menu.models import MenuItem
-from tests.support.client import build_line, read_error, read_success
+from tests.support.client import build_line, list_invalid_fields, read_error, read_success
 
 
 def request_preview(client, order, **query):
@@ -107,4 +107,4 @@ def test_discount_above_subtotal_reports_subtotal(waiter, order):
 def test_invalid_discount_names_its_field(waiter, order, query, field):
     response = request_preview(waiter, order, **query)
 
-    assert (response.status_code, list(response.json["details"]["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]

@@ -8,7 +8,7 @@ from tests.support.billing import (
     void_bill,
     write_off_bill,
 )
-from tests.support.client import build_line, read_error
+from tests.support.client import build_line, list_invalid_fields, read_error
 
 
 def test_void_records_reason_and_user(owner, bill):
@@ -20,13 +20,7 @@ def test_void_records_reason_and_user(owner, bill):
 
 @pytest.mark.parametrize("post_request", [post_void, post_write_off])
 def test_reason_is_required(owner, bill, post_request):
-    assert list(post_request(owner, bill, reason="  ").json["details"]["fields"]) == ["reason"]
-
-
-@pytest.mark.parametrize("post_request", [post_void, post_write_off])
-@pytest.mark.parametrize("role", ["waiter", "counter"])
-def test_staff_are_forbidden(outlet, bill, role, post_request):
-    assert read_error(post_request(outlet.create_client(role), bill)) == (403, "role_forbidden")
+    assert list_invalid_fields(post_request(owner, bill, reason="  ")) == ["reason"]
 
 
 def test_void_of_unpaid_bill_reopens_order(outlet, owner, table, bill):

@@ -1,11 +1,11 @@
 import pytest
 
 from tests.support.billing import create_bill, settle_bill
-from tests.support.day_close import THURSDAY, format_ist_time
+from tests.support.dates import THURSDAY, format_ist_time
 
 
 @pytest.fixture(autouse=True)
-def start_on_thursday(time_machine):
+def set_initial_time(time_machine):
     time_machine.move_to(format_ist_time(THURSDAY))
 
 

@@ -11,16 +11,8 @@ from tests.support.billing import (
 )
 from tests.support.client import build_line, create_id, read_error
 from tests.support.concurrency import run_concurrently
-from tests.support.day_close import (
-    FRIDAY,
-    SATURDAY,
-    THURSDAY,
-    close_day,
-    format_ist_time,
-    get_preview,
-    post_day_close,
-    record_cash_movement,
-)
+from tests.support.dates import FRIDAY, SATURDAY, THURSDAY, format_ist_time
+from tests.support.day_close import close_day, get_preview, post_day_close, record_cash_movement
 
 
 def get_period(record):

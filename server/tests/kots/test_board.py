@@ -1,13 +1,11 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
-from tests.support.client import build_line
-
 
 @pytest.fixture
-def kot(waiter, table, dosa):
-    return waiter.send_kot(waiter.open_order(table), [build_line(dosa)])
+def kot(send_kot):
+    return send_kot()
 
 
 def set_status(client, kot, status):
@@ -18,8 +16,8 @@ def list_board_numbers(client):
     return [kot["number"] for kot in client.get("/kots").json["items"]]
 
 
-def test_board_lists_oldest_first(waiter, kitchen, kot, dosa):
-    waiter.send_kot(waiter.open_order(), [build_line(dosa)])
+def test_board_lists_oldest_first(kitchen, kot, send_kot):
+    send_kot()
     set_status(kitchen, kot, "preparing")
 
     assert list_board_numbers(kitchen) == [1, 2]
@@ -35,10 +33,10 @@ def test_undoing_ready_clears_its_time(kitchen, kot):
     assert set_status(kitchen, kot, "preparing")["readyAt"] is None
 
 
-def test_ready_card_expires_before_unfinished_card(waiter, kitchen, kot, dosa, time_machine):
-    waiter.send_kot(waiter.open_order(), [build_line(dosa)])
+def test_ready_card_expires_before_unfinished_card(kitchen, kot, send_kot, time_machine):
+    send_kot()
     set_status(kitchen, kot, "ready")
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(hours=2))
+    time_machine.move_to(timedelta(hours=2))
 
     assert list_board_numbers(kitchen) == [2]

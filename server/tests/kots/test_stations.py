@@ -1,19 +1,3 @@
-import pytest
-
-from tests.support.client import build_line
-
-
-@pytest.fixture
-def bar(outlet):
-    return outlet.create_station("Bar")
-
-
-@pytest.fixture
-def send_kot(waiter, table, dosa):
-    order = waiter.open_order(table)
-    return lambda **fields: waiter.send_kot(order, [build_line(dosa)], **fields)
-
-
 def get_printer_ids(kot):
     return {job["printerId"] for job in kot["printJobs"]}
 

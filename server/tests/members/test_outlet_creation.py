@@ -1,7 +1,7 @@
 import pytest
 
 from parchi.members import memberships
-from tests.support.client import read_error, read_success
+from tests.support.client import list_invalid_fields, read_error, read_success
 from tests.support.concurrency import run_concurrently
 
 
@@ -37,7 +37,7 @@ def test_new_outlet_can_be_joined_by_its_code(signed_in_user, create_user):
 def test_invalid_setting_is_named_in_error(signed_in_user, field, value):
     response = signed_in_user.post_outlet(**{field: value})
 
-    assert (response.status_code, list(response.json["details"]["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
 
 
 def test_concurrent_retries_create_one_outlet(signed_in_user):

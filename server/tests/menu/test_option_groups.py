@@ -5,7 +5,13 @@ import pytest
 from parchi.audit.models import AuditEntry
 from parchi.clock import get_current_time
 from parchi.menu import option_groups
-from tests.support.client import build_line, create_id, read_error, read_success
+from tests.support.client import (
+    build_line,
+    create_id,
+    list_invalid_fields,
+    read_error,
+    read_success,
+)
 
 HALF = {"name": "Half", "price": "0"}
 FULL = {"name": "Full", "price": "80"}
@@ -40,14 +46,14 @@ def test_group_name_is_unique(owner, group):
 def test_repeated_option_name_reports_its_index(owner):
     response = post_group(owner, options=[HALF, HALF])
 
-    assert list(response.json["details"]["fields"]) == ["options.1.name"]
+    assert list_invalid_fields(response) == ["options.1.name"]
 
 
 @pytest.mark.parametrize(("min_choices", "max_choices"), [(2, 1), (3, 3)])
 def test_unsatisfiable_minimum_is_rejected(owner, min_choices, max_choices):
     response = post_group(owner, minChoices=min_choices, maxChoices=max_choices)
 
-    assert list(response.json["details"]["fields"]) == ["minChoices"]
+    assert list_invalid_fields(response) == ["minChoices"]
 
 
 @pytest.mark.usefixtures("group")

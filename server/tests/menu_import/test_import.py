@@ -6,7 +6,7 @@ from parchi.audit.models import AuditEntry
 from parchi.menu.models import Category, MenuItem
 from parchi.menu_import import limits, plan
 from tests.menu_import.files import HEADER, build_csv, build_xlsx
-from tests.support.client import read_error, read_success
+from tests.support.client import list_invalid_fields, read_error, read_success
 
 FULL_HEADER = "Name,Price,Category,Veg,Available"
 
@@ -47,7 +47,7 @@ def test_workbook_is_imported(owner):
     assert list_item_fields(owner, "price") == ["20.00"]
 
 
-def test_new_categories_follow_the_files_order(owner):
+def test_new_categories_follow_file_order(owner):
     import_file(owner, build_csv("Tea,20,Drinks", "Naan,40,Breads", "Lassi,60,DRINKS"))
 
     categories = read_success(owner.get("/categories"))["items"]
@@ -169,7 +169,7 @@ def test_upload_size_is_limited(owner):
 
 
 def test_request_without_a_file_names_the_field(owner):
-    assert list(owner.post("/menu-items/import").json["details"]["fields"]) == ["file"]
+    assert list_invalid_fields(owner.post("/menu-items/import")) == ["file"]
 
 
 def test_export_escapes_formulas(owner, outlet):

@@ -40,11 +40,19 @@ def test_client_address_comes_from_trusted_proxy_only(api_process):
     assert record["client_ip"] == "2001:db8::1"
 
 
-def test_unexpected_error_is_logged_and_not_disclosed(waiter, monkeypatch, caplog):
+@pytest.fixture
+def failing_health_check(monkeypatch):
     monkeypatch.setattr(health, "select", Mock(side_effect=RuntimeError("internal detail")))
 
+
+def test_unexpected_error_is_logged(waiter, failing_health_check, caplog):
+    waiter.get("/health")
+
+    assert "internal detail" in caplog.text
+
+
+def test_unexpected_error_is_not_disclosed(waiter, failing_health_check):
     response = waiter.get("/health")
 
     assert read_error(response) == (500, "internal_error")
     assert "internal detail" not in response.text
-    assert "internal detail" in caplog.text

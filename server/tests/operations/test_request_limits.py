@@ -4,13 +4,8 @@ from http.client import HTTPConnection
 import pytest
 
 from parchi import limits
-from tests.support.client import build_line, read_error
+from tests.support.client import build_line, list_invalid_fields, read_error
 from tests.support.network import LOOPBACK_HOST
-
-
-def list_invalid_fields(response):
-    assert response.status_code == 422, response.text
-    return list(response.json["details"]["fields"])
 
 
 def test_oversized_body_is_refused(waiter):

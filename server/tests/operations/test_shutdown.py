@@ -29,7 +29,7 @@ def lock_outlet(outlet):
         yield
 
 
-def test_sigterm_closes_sockets_and_exits_normally(old_instance, kitchen):
+def test_sigterm_stops_instance_with_open_socket_gracefully(old_instance, kitchen):
     with closing(old_instance.open_socket(kitchen)) as socket:
         exit_code = old_instance.stop()
 

@@ -1,8 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from functools import partial
 
 from parchi.tables.models import Table
-from tests.support.client import build_line, create_id, read_error
+from tests.support.client import build_line, create_id, list_invalid_fields, read_error
 from tests.support.concurrency import run_concurrently
 
 
@@ -73,8 +73,7 @@ def test_customer_name_can_be_set_later(waiter):
 def test_dine_in_order_requires_table_id(waiter):
     response = waiter.post("/orders", {"id": create_id(), "type": "dineIn"})
 
-    assert response.status_code == 422
-    assert list(response.json["details"]["fields"]) == ["tableId"]
+    assert list_invalid_fields(response) == ["tableId"]
 
 
 def test_deleted_table_refuses_order(outlet, waiter, table):
@@ -98,6 +97,6 @@ def test_abandoned_order_without_lines_is_not_listed(waiter, dosa, time_machine)
     waiter.open_order()
     order_with_line = waiter.open_order(lines=[build_line(dosa)])
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=1))
+    time_machine.move_to(timedelta(days=1))
 
     assert [order["id"] for order in waiter.get("/orders").json["items"]] == [order_with_line["id"]]

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.support.client import read_error, read_success
+from tests.support.client import list_invalid_fields, read_error, read_success
 
 
 def test_update_changes_only_given_settings(outlet, owner):
@@ -18,7 +18,7 @@ def test_update_changes_only_given_settings(outlet, owner):
 def test_invalid_setting_is_named_in_error(outlet, owner, field, value):
     response = owner.patch(f"/outlets/{outlet.id}", {field: value})
 
-    assert (response.status_code, list(response.json["details"]["fields"])) == (422, [field])
+    assert list_invalid_fields(response) == [field]
 
 
 @pytest.mark.parametrize("path", ["/outlets/{outlet_id}", "/sync", "/sync?since=0"])

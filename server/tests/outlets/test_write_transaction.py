@@ -1,7 +1,8 @@
 from functools import partial
 
 from parchi.kots.models import Kot
-from tests.support.client import build_line, create_id, read_error
+from parchi.menu.models import MenuItem
+from tests.support.client import build_line, create_id, list_invalid_fields, read_error
 from tests.support.concurrency import run_concurrently
 
 KEY_HEADER = {"Idempotency-Key": "key-1"}
@@ -63,7 +64,7 @@ def test_failed_write_is_not_stored_under_its_key(outlet, waiter, table):
     item = outlet.create_item(available=False)
     send_request = prepare_kot_request(waiter, waiter.open_order(table), item)
     assert send_request().status_code == 409
-    outlet.update_row(type(item), item.id, available=True)
+    outlet.update_row(MenuItem, item.id, available=True)
 
     assert send_request().status_code == 201
 
@@ -82,7 +83,7 @@ def test_malformed_key_is_rejected(waiter):
 
     response = waiter.post("/orders", body, headers={"Idempotency-Key": "k" * 129})
 
-    assert list(response.json["details"]["fields"]) == ["Idempotency-Key"]
+    assert list_invalid_fields(response) == ["Idempotency-Key"]
 
 
 def test_write_stores_one_event_per_changed_record(outlet, waiter, table, dosa):

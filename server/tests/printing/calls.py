@@ -1,5 +1,3 @@
-from datetime import UTC, datetime, timedelta
-
 from tests.support.client import read_success
 
 
@@ -25,7 +23,3 @@ def report_result(client, claimed_kot, outcome, job_index=0, **fields):
 
 def request_reprint(client, kot, **body):
     return read_success(client.post(f"/kots/{kot['id']}/reprint", body))
-
-
-def advance_clock(time_machine, **duration):
-    time_machine.move_to(datetime.now(UTC) + timedelta(**duration))

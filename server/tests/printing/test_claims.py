@@ -1,6 +1,7 @@
+from datetime import timedelta
 from functools import partial
 
-from tests.printing.calls import advance_clock, get_attempt_id, post_claim, report_result
+from tests.printing.calls import get_attempt_id, post_claim, report_result
 from tests.support.client import read_error
 from tests.support.concurrency import run_concurrently
 
@@ -34,15 +35,15 @@ def test_claim_covers_only_the_requested_printers(outlet, kitchen, printer, send
 
 
 def test_renewal_extends_the_lease(waiter, kitchen, claimed_kot, time_machine):
-    advance_clock(time_machine, seconds=25)
+    time_machine.move_to(timedelta(seconds=25))
     post_claim(waiter, claimed_kot, attemptId=get_attempt_id(claimed_kot))
-    advance_clock(time_machine, seconds=10)
+    time_machine.shift(timedelta(seconds=10))
 
     assert read_error(post_claim(kitchen, claimed_kot)) == NOT_CLAIMABLE
 
 
 def test_late_renewal_is_not_a_possible_duplicate(waiter, claimed_kot, time_machine):
-    advance_clock(time_machine, seconds=31)
+    time_machine.move_to(timedelta(seconds=31))
 
     kot = post_claim(waiter, claimed_kot, attemptId=get_attempt_id(claimed_kot)).json
 
@@ -56,7 +57,7 @@ def test_another_device_cannot_renew_a_claim(kitchen, claimed_kot):
 
 
 def test_claim_after_expired_lease_is_a_possible_duplicate(kitchen, claimed_kot, time_machine):
-    advance_clock(time_machine, seconds=31)
+    time_machine.move_to(timedelta(seconds=31))
 
     assert post_claim(kitchen, claimed_kot).json["printJobs"][0]["mayHavePrinted"] is True
 
@@ -69,7 +70,7 @@ def test_failure_before_first_byte_is_retried_unmarked(waiter, kitchen, claimed_
 
 def test_automatic_retry_ends_after_ten_minutes(waiter, kitchen, claimed_kot, time_machine):
     report_result(waiter, claimed_kot, "failed")
-    advance_clock(time_machine, minutes=11)
+    time_machine.move_to(timedelta(minutes=11))
 
     assert read_error(post_claim(kitchen, claimed_kot)) == NOT_CLAIMABLE
 

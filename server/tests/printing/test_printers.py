@@ -1,7 +1,7 @@
 import pytest
 
 from parchi import limits
-from tests.support.client import read_error
+from tests.support.client import list_invalid_fields, read_error
 
 PRINTER_FIELDS = {"name": "Kitchen", "host": "127.0.0.1", "role": "kitchen"}
 
@@ -14,7 +14,7 @@ def test_port_defaults_to_9100(owner):
 def test_invalid_address_error_names_the_field(owner, field, value):
     response = owner.post("/printers", PRINTER_FIELDS | {field: value})
 
-    assert list(response.json["details"]["fields"]) == [field]
+    assert list_invalid_fields(response) == [field]
 
 
 def test_address_change_resets_last_status(owner, printer):

@@ -9,6 +9,12 @@ def test_reprint_of_printed_kot_is_marked(waiter, kitchen, claimed_kot):
     assert (job["status"], job["isReprint"]) == ("pending", True)
 
 
+def test_reprint_keeps_the_kot_number(kitchen, claimed_kot, send_kot):
+    send_kot()
+
+    assert request_reprint(kitchen, claimed_kot)["number"] == 1
+
+
 def test_reprint_retries_only_the_failed_job(outlet, waiter, printer, send_kot):
     outlet.create_printer("Pass")
     kot = send_kot(claimPrint=True)

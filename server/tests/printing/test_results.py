@@ -1,6 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
-from tests.printing.calls import advance_clock, post_claim, report_result
+from tests.printing.calls import post_claim, report_result
 
 
 @pytest.mark.parametrize(
@@ -24,7 +26,7 @@ def test_printed_is_terminal(waiter, claimed_kot):
 
 
 def test_failure_of_superseded_attempt_is_ignored(waiter, kitchen, claimed_kot, time_machine):
-    advance_clock(time_machine, seconds=31)
+    time_machine.move_to(timedelta(seconds=31))
     post_claim(kitchen, claimed_kot)
 
     [job] = report_result(waiter, claimed_kot, "failed")["printJobs"]

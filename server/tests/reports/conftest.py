@@ -11,11 +11,12 @@ from tests.support.billing import (
     write_off_bill,
 )
 from tests.support.client import build_line, read_success
-from tests.support.day_close import FRIDAY, THURSDAY, close_day, format_ist_time
+from tests.support.dates import FRIDAY, THURSDAY, format_ist_time
+from tests.support.day_close import close_day
 
 
 @pytest.fixture(autouse=True)
-def stop_clock_on_thursday(time_machine):
+def freeze_time(time_machine):
     time_machine.move_to(format_ist_time(THURSDAY), tick=False)
 
 

@@ -2,7 +2,7 @@ import csv
 import io
 
 from tests.support.client import read_success
-from tests.support.day_close import FRIDAY, THURSDAY
+from tests.support.dates import FRIDAY, THURSDAY
 
 BOTH_DAYS = {"startDate": THURSDAY, "endDate": FRIDAY}
 

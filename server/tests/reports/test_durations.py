@@ -5,7 +5,7 @@ import pytest
 from tests.reports.support import get_report, get_summary
 from tests.support.billing import create_bill, settle_bill
 from tests.support.client import build_line, read_success
-from tests.support.day_close import THURSDAY, format_ist_time
+from tests.support.dates import THURSDAY, format_ist_time
 
 
 @pytest.fixture
@@ -16,11 +16,6 @@ def settle_after(owner, dosa, time_machine):
         settle_bill(owner, bill)
 
     return settle_order
-
-
-@pytest.fixture
-def send_kot(owner, dosa):
-    return lambda **fields: owner.send_kot(owner.open_order(), [build_line(dosa)], **fields)
 
 
 @pytest.fixture

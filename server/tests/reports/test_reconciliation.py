@@ -8,7 +8,7 @@ import pytest
 from tests.reports.support import BOTH_DAYS, get_report, get_summary
 from tests.support.billing import get_amount_by_mode, get_day_totals
 from tests.support.client import read_success
-from tests.support.day_close import FRIDAY, THURSDAY
+from tests.support.dates import FRIDAY, THURSDAY
 
 
 @pytest.fixture(params=[THURSDAY, FRIDAY])

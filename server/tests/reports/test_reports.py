@@ -4,7 +4,7 @@ from parchi.reports.schemas import ReportName
 from tests.reports.support import BOTH_DAYS, export_report, get_report, list_cells
 from tests.support.billing import create_bill, settle_bill
 from tests.support.client import read_error
-from tests.support.day_close import FRIDAY, THURSDAY
+from tests.support.dates import FRIDAY, THURSDAY
 
 
 def test_items_are_ordered_by_sales(owner, mixed_sales):
@@ -99,9 +99,3 @@ def test_start_date_after_end_date_is_refused(owner, path):
 
 def test_unknown_report_name_is_refused(owner):
     assert read_error(owner.get("/reports/profit")) == (422, "validation_failed")
-
-
-@pytest.mark.parametrize("path", ["/sales-summary", "/reports/taxes", "/reports/taxes/export"])
-@pytest.mark.parametrize("role", ["waiter", "kitchen", "counter"])
-def test_only_owner_reads_reports(outlet, role, path):
-    assert read_error(outlet.create_client(role).get(path)) == (403, "role_forbidden")

@@ -16,7 +16,7 @@ ALL_DATES = {"startDate": "2000-01-01", "limit": 200}
 
 
 @pytest.fixture(autouse=True)
-def stop_clock_on_thursday():
+def freeze_time():
     """Overrides the package's fixture, because the generator's process uses the real clock."""
 
 

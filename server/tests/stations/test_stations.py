@@ -1,14 +1,7 @@
-import pytest
-
 from parchi.menu.limits import MAX_STATIONS_PER_OUTLET
 from parchi.menu.models import Category
 from parchi.printing.models import Printer
 from tests.support.client import read_error, read_success
-
-
-@pytest.fixture
-def bar(outlet):
-    return outlet.create_station("Bar")
 
 
 def test_created_station_is_listed(owner, kitchen):

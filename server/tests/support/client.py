@@ -18,6 +18,11 @@ def read_error(response):
     return response.status_code, response.json.get("code")
 
 
+def list_invalid_fields(response):
+    assert response.status_code == 422, response.text
+    return list(response.json["details"]["fields"])
+
+
 class DeviceClient:
     """Calls the API as one member on one device."""
 
@@ -58,6 +63,9 @@ class DeviceClient:
 
     def open_order(self, table=None, lines=(), **fields):
         return read_success(self.post_order(table, lines, **fields))
+
+    def put_line(self, order, line):
+        return self.put(f"/orders/{order['id']}/lines/{line['id']}", line)
 
     def post_kot(self, order, lines, **fields):
         body = {"id": create_id(), "lines": list(lines), **fields}

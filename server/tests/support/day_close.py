@@ -1,12 +1,5 @@
 from tests.support.client import create_id, read_success
-
-THURSDAY = "2026-01-08"
-FRIDAY = "2026-01-09"
-SATURDAY = "2026-01-10"
-
-
-def format_ist_time(date, time="13:00"):
-    return f"{date}T{time}:00+05:30"
+from tests.support.dates import THURSDAY
 
 
 def build_close_request(business_date=THURSDAY):

@@ -130,25 +130,25 @@ def test_sockets_per_user_are_limited(open_socket, waiter):
         open_socket(waiter)
 
 
-def test_large_message_reaches_late_reader_complete(open_socket, outlet, waiter, second_waiter):
-    late_socket = open_socket(waiter)
-    prompt_socket = open_socket(second_waiter)
+def test_large_message_is_not_truncated_for_slow_reader(open_socket, outlet, waiter, second_waiter):
+    slow_socket = open_socket(waiter)
+    fast_socket = open_socket(second_waiter)
 
     store_writes(outlet, write_count=1, byte_count=8 * MEGABYTE)
-    expected_message = prompt_socket.receive_write()
+    expected_message = fast_socket.receive_write()
 
-    assert late_socket.receive_write() == expected_message
+    assert slow_socket.receive_write() == expected_message
 
 
 def test_slow_socket_is_closed_while_others_receive(
     api_process, open_socket, outlet, waiter, second_waiter
 ):
     open_socket(waiter)
-    prompt_socket = open_socket(second_waiter)
+    fast_socket = open_socket(second_waiter)
 
     for cursor in range(1, 21):
         store_writes(outlet, write_count=1, byte_count=MEGABYTE)
-        assert prompt_socket.receive_write()["cursor"] == cursor
+        assert fast_socket.receive_write()["cursor"] == cursor
 
     record = api_process.wait_for_log_record(path="/ws", member_id=str(waiter.member.id))
     assert record["close_reason"] == "slow_consumer"

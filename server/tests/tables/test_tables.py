@@ -52,7 +52,7 @@ def test_patch_changes_only_the_given_fields(owner, table):
     assert (updated["label"], updated["seats"], updated["section"]) == ("T1", 4, "Patio")
 
 
-def test_rename_to_another_tables_label_is_rejected(owner, outlet, table):
+def test_rename_to_an_existing_label_is_rejected(owner, outlet, table):
     outlet.create_table("T2")
 
     response = owner.patch(f"/tables/{table.id}", {"label": "T2"})

@@ -9,11 +9,6 @@ def naan(outlet):
 
 
 @pytest.fixture
-def second_table(outlet):
-    return outlet.create_table("T2")
-
-
-@pytest.fixture
 def order(waiter, table, naan):
     """An order on T1 with one sent line of 3 naan."""
     return waiter.open_sent_order(table, [build_line(naan, 3)])

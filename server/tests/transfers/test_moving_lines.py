@@ -1,9 +1,5 @@
 from tests.support.client import build_line, read_error, read_success
-
-
-def post_line_move(client, order, table, qty):
-    body = {"tableId": table.id, "lines": [{"lineId": order["lines"][0]["id"], "qty": qty}]}
-    return client.post(f"/orders/{order['id']}/move-lines", body)
+from tests.support.transfers import post_line_move
 
 
 def get_quantities(client, order):

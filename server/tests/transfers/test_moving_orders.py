@@ -1,15 +1,12 @@
 import pytest
 
 from tests.support.client import build_line, read_error, read_success
+from tests.support.transfers import post_move
 
 
 @pytest.fixture
 def target_order(waiter, second_table, naan):
     return waiter.open_sent_order(second_table, [build_line(naan, 2)])
-
-
-def post_move(client, order, table, **fields):
-    return client.post(f"/orders/{order['id']}/move", {"tableId": table.id, **fields})
 
 
 def test_move_exchanges_table_states(outlet, waiter, order, table, second_table):
@@ -102,7 +99,6 @@ def test_queued_order_for_destination_table_is_stale(waiter, second_waiter, orde
 
 
 def test_order_without_lines_cannot_be_moved(waiter, table, second_table):
-    assert read_error(post_move(waiter, waiter.open_order(table), second_table)) == (
-        409,
-        "order_empty",
-    )
+    response = post_move(waiter, waiter.open_order(table), second_table)
+
+    assert read_error(response) == (409, "order_empty")

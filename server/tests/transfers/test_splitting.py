@@ -1,9 +1,5 @@
 from tests.support.client import read_error, read_success
-
-
-def post_split(client, order, qty):
-    body = {"lines": [{"lineId": order["lines"][0]["id"], "qty": qty}]}
-    return client.post(f"/orders/{order['id']}/split", body)
+from tests.support.transfers import post_move, post_split
 
 
 def test_child_order_shares_the_table(waiter, order):
@@ -35,7 +31,7 @@ def test_split_must_leave_a_line(waiter, order):
 def test_moving_child_to_its_own_table_rejoins_main_order(waiter, order, table):
     child = read_success(post_split(waiter, order, 1))
 
-    waiter.post(f"/orders/{child['id']}/move", {"tableId": table.id})
+    post_move(waiter, child, table)
 
     [active_order] = waiter.get("/orders").json["items"]
     assert sum(line["qty"] for line in active_order["lines"]) == 3
