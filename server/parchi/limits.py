@@ -18,6 +18,7 @@ MAX_TABLES_PER_OUTLET = 500
 MAX_PAGE_SIZE = 200
 DEFAULT_PAGE_SIZE = 50
 MAX_PRICE = Decimal("999999.99")
-MAX_AMOUNT = Decimal("99999999999999.99")
+# Low enough that the sum of a bill's payments fits a NUMERIC(16, 2) column.
+MAX_AMOUNT = Decimal("999999999999.99")
 # The largest integer that a JavaScript client represents exactly.
 MAX_CURSOR = 2**53 - 1

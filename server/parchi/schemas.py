@@ -96,6 +96,17 @@ def reject_control_characters(value: str) -> str:
     return value
 
 
+def require_unique(attribute: str) -> AfterValidator:
+    """Refuse a list in which two models have the same value of `attribute`."""
+
+    def validate_items(items: list[ItemT]) -> list[ItemT]:
+        if len({getattr(item, attribute) for item in items}) < len(items):
+            raise ValueError(f"{to_camel(attribute)} values are not unique")
+        return items
+
+    return AfterValidator(validate_items)
+
+
 def normalize_decimal(value: Decimal) -> Decimal:
     """Give a non-negative `value` two decimal places; "-0" becomes "0.00"."""
     return round_money(abs(value))

@@ -24,6 +24,7 @@ from parchi.outlets.access import (
 )
 from parchi.outlets.numbering import get_business_date
 from parchi.outlets.roles import Role
+from parchi.pagination import fetch_descending_page
 from parchi.schemas import Page
 
 LIVE_BILLS_QUERY = (
@@ -61,15 +62,8 @@ def list_bills(query: BillListQuery) -> Page[Bill]:
     """Return one page of a date's bills, newest first. The cursor is a bill number."""
     business_date = query.date or get_business_date(get_current_outlet())
     check_date_visible(business_date)
-    statement = (
-        select_outlet_records(Bill)
-        .where(*create_list_conditions(query, business_date))
-        .order_by(Bill.number.desc())
-        .limit(query.limit + 1)
-    )
-    bills = db.session.scalars(statement).unique().all()
-    items = bills[: query.limit]
-    return Page(items, str(items[-1].number) if len(bills) > query.limit else None)
+    statement = select_outlet_records(Bill).where(*create_list_conditions(query, business_date))
+    return fetch_descending_page(statement, Bill.number, query)
 
 
 def create_list_conditions(query: BillListQuery, business_date: date) -> list[ColumnElement[bool]]:
@@ -81,8 +75,6 @@ def create_list_conditions(query: BillListQuery, business_date: date) -> list[Co
         conditions.append(Bill.status == query.status)
     if query.mode is not None:
         conditions.append(Bill.payments.any(and_(Payment.mode == query.mode, ~Payment.voided)))
-    if query.cursor is not None:
-        conditions.append(Bill.number < int(query.cursor))
     return conditions
 
 

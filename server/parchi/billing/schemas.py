@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
@@ -18,6 +19,7 @@ from parchi.schemas import (
     PageQuery,
     Percent,
     Reason,
+    require_unique,
 )
 
 # Inside a model with a field named `date`, that name no longer refers to the type.
@@ -71,14 +73,9 @@ class PaymentRequest(ApiModel):
 
 
 class SettleBillRequest(ApiModel):
-    payments: list[PaymentRequest] = Field(max_length=limits.MAX_PAYMENTS_PER_BILL)
-
-    @field_validator("payments")
-    @classmethod
-    def reject_duplicate_ids(cls, payments: list[PaymentRequest]) -> list[PaymentRequest]:
-        if len({payment.id for payment in payments}) < len(payments):
-            raise ValueError("payment ids are not unique")
-        return payments
+    payments: Annotated[
+        list[PaymentRequest], Field(max_length=limits.MAX_PAYMENTS_PER_BILL), require_unique("id")
+    ]
 
 
 class CorrectPaymentRequest(ApiModel):

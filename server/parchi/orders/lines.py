@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, select
 from parchi import limits
 from parchi.clock import get_current_time
 from parchi.error_codes import ErrorCode
-from parchi.errors import ConflictError, InvalidInputError
+from parchi.errors import ConflictError
 from parchi.extensions import db
 from parchi.menu.models import MenuItem
 from parchi.orders import menu_rules
@@ -23,6 +23,7 @@ from parchi.outlets.access import (
     get_current_member,
 )
 from parchi.outlets.events import get_write_cursor
+from parchi.record_rules import check_record_count
 from parchi.tables.models import Table
 from parchi.tables.schemas import TableState
 
@@ -150,9 +151,7 @@ def attach_lines(order: Order, lines: Sequence[OrderLine]) -> None:
     """Append `lines` to an open order. Its first line starts the order and occupies the table."""
     if not lines:
         return
-    if len(order.lines) + len(lines) > limits.MAX_LINES_PER_ORDER:
-        message = f"an order has at most {limits.MAX_LINES_PER_ORDER} lines"
-        raise InvalidInputError(ErrorCode.LIMIT_EXCEEDED, message, field="lines")
+    check_record_count(len(order.lines) + len(lines), limits.MAX_LINES_PER_ORDER, field="lines")
     if not order.lines:
         member = get_current_member()
         order.opened_at = get_current_time()

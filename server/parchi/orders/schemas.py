@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from parchi import limits
 from parchi.schemas import (
@@ -15,6 +15,7 @@ from parchi.schemas import (
     Note,
     Quantity,
     RecordResponse,
+    require_unique,
 )
 
 
@@ -53,16 +54,10 @@ class LineRequest(LineFields):
     id: UUID
 
 
-def reject_duplicate_ids(lines: list[LineRequest]) -> list[LineRequest]:
-    if len({line.id for line in lines}) < len(lines):
-        raise ValueError("line ids are not unique")
-    return lines
-
-
 LineRequests = Annotated[
     list[LineRequest],
     Field(max_length=limits.MAX_LINES_PER_ORDER),
-    AfterValidator(reject_duplicate_ids),
+    require_unique("id"),
 ]
 
 

@@ -3,8 +3,6 @@
 from uuid import UUID
 
 from parchi import limits
-from parchi.error_codes import ErrorCode
-from parchi.errors import InvalidInputError
 from parchi.extensions import db
 from parchi.menu.models import Station
 from parchi.outlets.access import get_current_member, get_outlet_record, select_outlet_records
@@ -18,6 +16,7 @@ from parchi.printing.schemas import (
     PrinterStatus,
     UpdatePrinterRequest,
 )
+from parchi.record_rules import check_record_count
 
 PRINTERS_QUERY = select_outlet_records(Printer).where(~Printer.deleted).order_by(Printer.name)
 
@@ -43,9 +42,7 @@ def list_station_printers(station_id: UUID | None) -> list[Printer]:
 
 
 def create_printer(request: CreatePrinterRequest) -> Printer:
-    if len(list_printers()) >= limits.MAX_PRINTERS_PER_OUTLET:
-        message = f"an outlet has at most {limits.MAX_PRINTERS_PER_OUTLET} printers"
-        raise InvalidInputError(ErrorCode.LIMIT_EXCEEDED, message, field="name")
+    check_record_count(len(list_printers()) + 1, limits.MAX_PRINTERS_PER_OUTLET, field="name")
     check_station_exists(request.station_id)
     printer = Printer(outlet_id=get_current_member().outlet_id, **dict(request))
     db.session.add(printer)

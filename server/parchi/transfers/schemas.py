@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from parchi import limits
 from parchi.orders.schemas import QueuedWriteRequest
-from parchi.schemas import ApiModel, Quantity
+from parchi.schemas import ApiModel, Quantity, require_unique
 
 
 class LineSelection(ApiModel):
@@ -13,16 +13,10 @@ class LineSelection(ApiModel):
     qty: Quantity
 
 
-def reject_repeated_lines(selections: list[LineSelection]) -> list[LineSelection]:
-    if len({selection.line_id for selection in selections}) < len(selections):
-        raise ValueError("a lineId is selected more than once")
-    return selections
-
-
 LineSelections = Annotated[
     list[LineSelection],
     Field(min_length=1, max_length=limits.MAX_LINES_PER_ORDER),
-    AfterValidator(reject_repeated_lines),
+    require_unique("line_id"),
 ]
 
 

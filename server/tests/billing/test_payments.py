@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from parchi import limits
 from tests.support.billing import (
     build_payment,
     create_bill,
@@ -38,6 +39,14 @@ def test_cash_overpayment_stores_amount_due(counter, bill):
 
 def test_cash_overpayment_reports_change(counter, bill):
     assert settle_bill(counter, bill, cash="100.00", upi="200.00")["changeAmount"] == "48.00"
+
+
+def test_largest_accepted_payments_do_not_overflow_change(counter, bill):
+    payments = [
+        build_payment("cash", limits.MAX_AMOUNT) for _ in range(limits.MAX_PAYMENTS_PER_BILL)
+    ]
+
+    assert post_payment_rows(counter, bill, payments).status_code == 200
 
 
 def test_shortfall_is_refused(counter, bill):
