@@ -1,5 +1,8 @@
+/* global afterEach, beforeAll */
+
 const { notifyManager, timeoutManager } = require("@tanstack/react-query")
-const { act, configure } = require("@testing-library/react-native")
+require("@testing-library/react-native/dont-cleanup-after-each")
+const { act, cleanupAsync, configure } = require("@testing-library/react-native")
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"))
 jest.mock("react-native-keyboard-controller", () =>
@@ -32,3 +35,16 @@ timeoutManager.setTimeoutProvider({
 
 // Query results reach components from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction((notify) => act(() => void notify()))
+
+// The automatic cleanup first yields to the event loop, where the timers of lists and navigators
+// would update the screen outside act().
+afterEach(cleanupAsync)
+
+// As in the root component. Otherwise the first icon loads the font and renders again.
+beforeAll(() => require("@expo/vector-icons/Ionicons").default.loadFont())
+
+// FlashList sets state in an animation frame. The worklets mock replaces this global as it loads.
+require("react-native-worklets")
+const requestFrame = globalThis.requestAnimationFrame
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timestamp) => act(() => void callback(timestamp)))
