@@ -58,7 +58,7 @@ export async function createOutlet(
   return loadOutlet(backend, session, outlet.id)
 }
 
-export type StaffOptions = { role: Role; displayName: string; email?: string }
+type StaffOptions = { role: Role; displayName: string; email?: string }
 
 /** Signs a user in, joins by code and has the owner approve the request. */
 export async function addStaff(

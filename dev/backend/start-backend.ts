@@ -22,7 +22,7 @@ const CELERY_ARGUMENTS = [
   "--without-mingle",
 ]
 
-export type BackendOptions = {
+type BackendOptions = {
   /** Defaults to a temporary database and Redis key prefix. */
   datastores?: Datastores
   /** The address that the API and the simulated printers listen on. */
@@ -104,7 +104,6 @@ export async function startBackend({
     apiUrl,
     databaseUrl: datastores.databaseUrl,
     apiProcess,
-    workerProcess,
     mailSink,
     printerPool,
     runPythonModule,

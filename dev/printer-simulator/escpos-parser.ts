@@ -13,7 +13,7 @@ export type PrintStyle = {
   alignment: "left" | "center" | "right"
 }
 
-export type Command = { byteCount: number } & (
+type Command = { byteCount: number } & (
   | { type: "character"; character: string }
   | { type: "style"; style: Partial<PrintStyle> }
   | { type: "image"; bitmap: Bitmap }

@@ -1,7 +1,5 @@
 import type { RasterImage, RasterTextStyle } from "@/adapters/types"
 
-import { loadHeadlessSkia } from "./headless-skia"
-import { createLazyTextRasterizer } from "./lazy-text-rasterizer"
 import { createNodeTextRasterizer, loadFontFile } from "./node-text-rasterizer"
 
 const STYLE: RasterTextStyle = {
@@ -62,7 +60,7 @@ test("right-aligned text ends at the right edge", async () => {
 
 test("a font that failed to load is loaded again for the next text", async () => {
   const loadFont = jest.fn(loadFontFile).mockRejectedValueOnce(new Error("Disk full"))
-  const { rasterizeText } = createLazyTextRasterizer(loadHeadlessSkia, loadFont)
+  const { rasterizeText } = createNodeTextRasterizer(loadFont)
   await expect(rasterizeText("क", STYLE)).rejects.toThrow("Disk full")
 
   const image = await rasterizeText("क", STYLE)

@@ -1,10 +1,11 @@
 import { readFile } from "node:fs/promises"
 
-import type { LoadFont } from "@/adapters/text-rasterizer"
+import once from "lodash/once"
+
+import { createTextRasterizer, type LoadFont } from "@/adapters/text-rasterizer"
 import type { TextRasterizer } from "@/adapters/types"
 
 import { loadHeadlessSkia } from "./headless-skia"
-import { createLazyTextRasterizer } from "./lazy-text-rasterizer"
 
 export const loadFontFile: LoadFont = async (skia, { script, weight }) => {
   const packageName = `@expo-google-fonts/noto-sans-${script.toLowerCase()}`
@@ -12,6 +13,10 @@ export const loadFontFile: LoadFont = async (skia, { script, weight }) => {
   return skia.Data.fromBytes(await readFile(path))
 }
 
-export function createNodeTextRasterizer(): TextRasterizer {
-  return createLazyTextRasterizer(loadHeadlessSkia, loadFontFile)
+/** Runs the app's own rasterizer on CanvasKit, Skia's WebAssembly build, loaded on first use. */
+export function createNodeTextRasterizer(loadFont = loadFontFile): TextRasterizer {
+  const loadRasterizer = once(async () => createTextRasterizer(await loadHeadlessSkia(), loadFont))
+  return {
+    rasterizeText: async (text, style) => (await loadRasterizer()).rasterizeText(text, style),
+  }
 }

@@ -3,10 +3,10 @@ import type { IncomingMessage } from "node:http"
 
 import { WebSocket, WebSocketServer } from "ws"
 
+import { createRelayedPrinterTransport } from "../browser/printer-adapters"
 import { createCleanupStack } from "../cleanup-stack"
 import { startHttpServer } from "../http-server"
 import { startSimulatedPrinter } from "../printer-simulator/simulated-printer"
-import { createRelayedPrinterTransport } from "../browser/printer-adapters"
 import { startProxy } from "./start-proxy"
 
 const cleanup = createCleanupStack()
