@@ -21,7 +21,7 @@ import type {
 
 const OUTLET_ID = "00000000-0000-4000-8000-000000000001"
 
-const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString()
+export const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString()
 const createRecordFields = () => ({ id: randomUUID(), outletId: OUTLET_ID, version: 1 })
 
 function defineFactory<T>(createDefaults: () => T) {

@@ -1,6 +1,6 @@
 export type TcpConnectOptions = { host: string; port: number; connectTimeoutMs: number }
 
-export type TcpListener = {
+type TcpListener = {
   onConnect(): void
   onData(bytes: Uint8Array): void
   /** The connection failed or the peer closed it. May be called more than once. */

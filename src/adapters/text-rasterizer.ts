@@ -12,7 +12,7 @@ const FALLBACK_SCRIPT: IndianScript = "Devanagari"
 export type SkiaApi = Pick<typeof SkiaModule, "Skia" | "TextAlign" | "ColorType" | "AlphaType">
 
 /** Medium is the lighter weight because regular strokes break up on thermal paper. */
-export type TicketFont = { script: IndianScript; weight: "500Medium" | "700Bold" }
+type TicketFont = { script: IndianScript; weight: "500Medium" | "700Bold" }
 
 export type LoadFont = (skia: SkiaApi["Skia"], font: TicketFont) => Promise<SkiaModule.SkData>
 

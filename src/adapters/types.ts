@@ -58,7 +58,7 @@ export type KeyValueStorage = {
   multiRemove(keys: readonly string[]): Promise<void>
 }
 
-export type SocketListener = {
+type SocketListener = {
   onOpen(): void
   onMessage(data: string): void
   /** Called once, also when the connection could not be opened. */

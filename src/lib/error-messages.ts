@@ -6,7 +6,7 @@ import { formatDuration } from "@/lib/formatters"
 import { formatMoney, toMinorUnits } from "@/lib/money"
 import type { Currency, ErrorCode } from "@/lib/records"
 
-type DeviceErrorCode = "offline" | "needs_attention"
+export type DeviceErrorCode = "offline" | "needs_attention"
 
 export const NETWORK_ERROR_MESSAGE = "Can't reach server"
 const UNKNOWN_ERROR_MESSAGE = "Something went wrong. Try again."

@@ -97,3 +97,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatPercent(rate: string | number): string {
   return `${Number(rate)}%`
 }
+
+/** Formats the initial text of a percent field: "5" for "5.00", and blank without a rate. */
+export function formatPercentInput(rate: string | null | undefined): string {
+  return rate ? String(Number(rate)) : ""
+}

@@ -8,6 +8,7 @@ import {
   nameRule,
   priceRule,
 } from "@/lib/form-rules"
+import { formatPercentInput } from "@/lib/formatters"
 import { MAX_OPTION_GROUPS_PER_ITEM, MAX_OPTIONS_PER_GROUP } from "@/lib/limits"
 import { formatAmountInput, toDecimalString, toMinorUnits } from "@/lib/money"
 import type { Category, MenuItem, OptionGroup } from "@/lib/records"
@@ -58,7 +59,7 @@ export function toCategoryFormValues(category: Partial<Category>): z.input<typeo
     name: category.name ?? "",
     stationId: category.stationId ?? null,
     taxName: category.taxName ?? "",
-    taxRate: category.taxRate ? String(Number(category.taxRate)) : "",
+    taxRate: formatPercentInput(category.taxRate),
   }
 }
 

@@ -9,6 +9,7 @@ import {
   nameRule,
   paragraphRule,
 } from "@/lib/form-rules"
+import { formatPercentInput } from "@/lib/formatters"
 import { CURRENCIES } from "@/lib/money"
 import type { Currency, Outlet } from "@/lib/records"
 import { getDefaultTimeZone } from "@/lib/time-zones"
@@ -43,15 +44,14 @@ export const outletSettingsSchema = outletBasicsSchema.extend({
 })
 
 export function getOutletSettingsValues(outlet: Outlet): z.input<typeof outletSettingsSchema> {
-  const discountLimit = outlet.staffDiscountLimitPercent
   return {
     name: outlet.name,
     currency: outlet.currency,
-    taxRate: String(Number(outlet.taxRate)),
+    taxRate: formatPercentInput(outlet.taxRate),
     billFooter: outlet.billFooter,
     timeZone: outlet.timeZone,
     dayStartHour: outlet.dayStartHour,
-    staffDiscountLimitPercent: discountLimit === null ? "" : String(Number(discountLimit)),
+    staffDiscountLimitPercent: formatPercentInput(outlet.staffDiscountLimitPercent),
   }
 }
 

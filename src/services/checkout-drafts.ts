@@ -21,7 +21,7 @@ export const EMPTY_CHECKOUT_DRAFT: CheckoutDraft = {
 const storedDraftsSchema = z.record(z.string(), z.object({ payments: z.array(z.unknown()) }))
 
 function getStorageKey(state: OutletState): string {
-  return `checkout-drafts:${state.outlet?.id}`
+  return `parchi:checkout-drafts:${state.outlet?.id}`
 }
 
 async function readDrafts(storage: KeyValueStorage, state: OutletState): Promise<DraftsByOrderId> {

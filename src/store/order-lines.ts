@@ -11,7 +11,7 @@ export function isLineUnsent(line: LineView): boolean {
   return line.state === "unsent"
 }
 
-export function listActiveLines(order: OrderView | undefined): LineView[] {
+export function listActiveLines(order: Pick<OrderView, "lines"> | undefined): LineView[] {
   return order?.lines.filter((line) => line.state !== "cancelled") ?? []
 }
 

@@ -28,8 +28,9 @@ export function createNetworkLink(server: EventServer) {
     if (fault === "loseRequest") throw new AxiosError("timeout exceeded")
     const response = await server.answerRequest(request)
     if (fault === "loseResponse") throw new AxiosError("timeout exceeded")
-    if (fault === "delayResponse")
+    if (fault === "delayResponse") {
       await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS))
+    }
     return response
   }
 

@@ -1,6 +1,7 @@
 import memoize from "lodash/memoize"
 
 import type { PrintDelivery, PrinterTransport } from "@/adapters/types"
+import { formatPrinterAddress } from "@/lib/printers"
 import type { Printer, PrinterStatus } from "@/lib/records"
 
 import { decodeTicket } from "../../dev/printer-simulator/ticket-decoder"
@@ -21,7 +22,7 @@ export function createFakePrinterTransport() {
       tickets: [],
       delayMs: 0,
     }),
-    ({ host, port }) => `${host}:${port}`,
+    formatPrinterAddress,
   )
 
   const transport: PrinterTransport = {

@@ -1,3 +1,4 @@
+import type { DeviceErrorCode } from "@/lib/error-messages"
 import type { ErrorCode, Schemas } from "@/lib/records"
 
 /** The API answered with an error. */
@@ -23,7 +24,7 @@ export class NetworkError extends Error {
 /** The device refused an action without asking the server. */
 export class ActionError extends Error {
   override readonly name = "ActionError"
-  readonly code: ErrorCode | "offline" | "needs_attention"
+  readonly code: ErrorCode | DeviceErrorCode
 
   constructor(code: ActionError["code"], message: string) {
     super(message)

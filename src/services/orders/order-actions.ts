@@ -7,6 +7,7 @@ import { normalizeText } from "@/services/orders/draft-lines"
 import { getActiveOrder, queueOrderWrites } from "@/services/orders/order-writer"
 import type { OutletRuntime } from "@/services/outlet-runtime"
 import { selectIsOnline } from "@/store/connection-store"
+import { isLineLocked } from "@/store/order-lines"
 import type { OutletState } from "@/store/outlet-store"
 import { isEntryOfOrder } from "@/store/rejections"
 
@@ -24,7 +25,7 @@ export async function setCustomerName(
 
 export async function cancelOrder(runtime: OutletRuntime, orderId: string): Promise<void> {
   const order = getActiveOrder(runtime.outletStore.getState(), orderId)
-  if (order.lines.some((line) => line.state === "sent" || line.state === "queued")) {
+  if (order.lines.some(isLineLocked)) {
     throw new ActionError("order_has_sent_lines", `orderId=${orderId} has sent lines`)
   }
   await queueOrderWrites(runtime, order, [{ kind: "cancelOrder", orderId: order.id }])

@@ -77,7 +77,7 @@ describe("sending as a new order", () => {
     expect(printer.tickets).toEqual([])
   })
 
-  test("takes the order's later writes along", async () => {
+  test("includes the order's later writes", async () => {
     const { server, waiter, listKots } = await openRestaurant()
     await waiter.goOffline()
     const { orderId, lineId } = await sendItem(waiter, tea, { qty: 3 })

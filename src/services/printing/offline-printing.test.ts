@@ -107,7 +107,7 @@ describe("with the server unreachable", () => {
     expect(printer.tickets).toEqual([UNMARKED_TICKET])
   })
 
-  test("repeated failures are announced once", async () => {
+  test("repeated failures emit printFailed once", async () => {
     const { waiter, printer } = await openRestaurant()
     const onPrintFailed = spyOnEvent(waiter, "printFailed")
     await waiter.goOffline()

@@ -35,7 +35,7 @@ export function startOfflinePrinting(runtime: OutletRuntime): void {
     // Once the KOT's event has arrived, its print jobs decide who prints it.
     if (kot.id in outletStore.getState().kots) return false
     const result = findPrintResult(kot, printer)
-    if (!result || isInterrupted(result)) return true
+    if (!result || isProvisional(result)) return true
     return (
       result.outcome === "failed" && isWithinAutomaticPeriod(kot.createdAt, clock.getServerTime())
     )
@@ -48,7 +48,7 @@ export function startOfflinePrinting(runtime: OutletRuntime): void {
       events.emit("printFailed", { documentType: "kot", documentId: kotId, printer, printerStatus })
 
     const previousResult = findPrintResult(entry.write.kot, printer)
-    if (previousResult && isInterrupted(previousResult)) {
+    if (previousResult && isProvisional(previousResult)) {
       // The ticket may have printed, so the user decides whether to print it again.
       await savePrintResult(runtime, entry.id, { ...previousResult, printerStatus: "interrupted" })
       emitFailure("interrupted")
@@ -120,7 +120,7 @@ function findPrintResult(kot: DraftKot, printer: Printer): PrintResult | undefin
 }
 
 /** Only the result that is stored before the first byte has no printer status. */
-function isInterrupted(result: PrintResult): boolean {
+function isProvisional(result: PrintResult): boolean {
   return result.printerStatus === undefined
 }
 

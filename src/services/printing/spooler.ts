@@ -4,6 +4,7 @@ import { Mutex } from "async-mutex"
 import memoize from "lodash/memoize"
 
 import type { PrintDelivery } from "@/adapters/types"
+import { formatPrinterAddress } from "@/lib/printers"
 import type { Printer, PrinterStatus } from "@/lib/records"
 import type { DeviceContext } from "@/services/context"
 import type { PrintDocument } from "@/services/documents/document"
@@ -22,7 +23,7 @@ export function createSpooler({ adapters, options }: DeviceContext) {
   const { printerTransport, textRasterizer } = adapters
   const getPrinterState = memoize(
     (_printer: Printer) => ({ mutex: new Mutex(), isReachable: false, observedAt: -Infinity }),
-    ({ host, port }) => `${host}:${port}`,
+    formatPrinterAddress,
   )
 
   function createHandle(printer: Printer): PrinterHandle {

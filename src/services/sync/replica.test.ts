@@ -1,10 +1,8 @@
 import type { SyncRecord } from "@/store/server-records"
 import type { Device } from "@test/device"
 import type { EventServer } from "@test/event-server"
-import { buildBill, buildKot, buildOrder } from "@test/factories"
+import { buildBill, buildKot, buildOrder, getTimestamp } from "@test/factories"
 import { advanceTime, openRestaurant, reconnect, spyOnEvent, table } from "@test/restaurant"
-
-const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString()
 
 /** Delivers `record` as the response to a write, without an event. */
 async function deliverResponse(server: EventServer, device: Device, record: SyncRecord) {

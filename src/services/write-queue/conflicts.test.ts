@@ -68,7 +68,7 @@ describe("a queued KOT that arrives late", () => {
     expect(listOrders()).toMatchObject([{ status: "billed" }])
   })
 
-  test("announces its rejection", async () => {
+  test("emits writeRejected", async () => {
     const { server, waiter } = await openRestaurant()
     const onWriteRejected = spyOnEvent(waiter, "writeRejected")
     await waiter.goOffline()

@@ -31,7 +31,7 @@ test("a tap writes one value, however long the queue is", async () => {
   expect(waiter.adapters.keyValueStorage.writtenKeys).toHaveLength(1)
 })
 
-test("full storage gives up the cache to store the queue", async () => {
+test("full storage deletes the cache to store the queue", async () => {
   const { waiter } = await openRestaurant()
   const storage = waiter.adapters.keyValueStorage
   await waiter.goOffline()
@@ -43,7 +43,7 @@ test("full storage gives up the cache to store the queue", async () => {
   expect(listQueuedWrites(waiter)).toHaveLength(2)
 })
 
-test("a failed storage write is announced", async () => {
+test("a failed storage write emits storageFailed", async () => {
   const { waiter } = await openRestaurant()
   const onStorageFailed = spyOnEvent(waiter, "storageFailed")
   await waiter.goOffline()

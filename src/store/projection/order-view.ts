@@ -1,7 +1,6 @@
-import sumBy from "lodash/sumBy"
-
 import { toMinorUnits } from "@/lib/money"
 import type { Order, OrderLine } from "@/lib/records"
+import { listActiveLines, sumLineAmounts } from "@/store/order-lines"
 import type { LineView, OrderView } from "@/store/views"
 import {
   addsLines,
@@ -38,8 +37,7 @@ export function buildOrderView({ base, writes, ...flags }: OrderSource, author: 
   if (draft.status === "billed" && voidsBill && !flags.hasRejectedWrite) draft.status = "open"
 
   const lines = [...draft.lines.values()]
-  const activeLines = lines.filter((line) => line.state !== "cancelled")
-  const subtotal = sumBy(activeLines, (line) => line.unitPrice * line.qty)
+  const subtotal = sumLineAmounts(listActiveLines({ lines }))
   return { ...draft, ...flags, lines, subtotal }
 }
 
