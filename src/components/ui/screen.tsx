@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { type PropsWithChildren, type ReactNode, type Ref, use } from "react"
-import { ScrollView, View } from "react-native"
+import { type ScrollView, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { FormScrollView } from "@/components/ui/form-scroll-view"
 import { ScreenHeader, type ScreenHeaderProps } from "@/components/ui/screen-header"
 import { SyncBanners } from "@/components/ui/sync-banners"
 
@@ -39,17 +40,12 @@ export function Screen({
         <SyncBanners />
         <View className="flex-1 bg-background">
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               ref={scrollViewRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow"
+              className="w-full max-w-2xl grow gap-4 self-center p-4"
             >
-              <View
-                className={`w-full max-w-2xl grow gap-4 self-center p-4 ${floatingAction ? "pb-24" : ""}`}
-              >
-                {children}
-              </View>
-            </ScrollView>
+              {children}
+            </FormScrollView>
           ) : (
             children
           )}

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from "react"
-import { Keyboard, Pressable, ScrollView, View } from "react-native"
+import { Keyboard, Pressable, View } from "react-native"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { Portal } from "react-native-paper"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { DiscardChangesDialog } from "@/components/ui/discard-changes-dialog"
+import { FormScrollView } from "@/components/ui/form-scroll-view"
 import { IconButton } from "@/components/ui/icon-button"
 import { SlideIn } from "@/components/ui/slide-in"
 import { Text } from "@/components/ui/text"
@@ -78,12 +79,7 @@ export function Sheet({
                   <IconButton icon="close" label="Close" color="muted" onPress={requestClose} />
                 </View>
                 {isScrollable ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="gap-4 px-4 pb-4 pt-2"
-                  >
-                    {children}
-                  </ScrollView>
+                  <FormScrollView className="gap-4 px-4 pb-4 pt-2">{children}</FormScrollView>
                 ) : (
                   <View className="shrink">{children}</View>
                 )}
