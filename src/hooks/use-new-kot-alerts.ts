@@ -1,9 +1,11 @@
-import { useEffect } from "react"
+import { useEffect, useRef } from "react"
+import { Linking } from "react-native"
 
 import { useKitchenSettings } from "@/hooks/use-kitchen-settings"
 import type { Kot } from "@/lib/records"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useServices } from "@/providers/services-provider"
+import { showToast } from "@/providers/toast"
 import { formatKotLines, formatKotTitle, isKotOnBoard } from "@/store/kitchen-board"
 
 function describeKots(firstKot: Kot, otherKots: Kot[]) {
@@ -15,14 +17,28 @@ function describeKots(firstKot: Kot, otherKots: Kot[]) {
   return { title: `${heading} · ${formatKotTitle(firstKot)}`, body: formatKotLines(firstKot) }
 }
 
+function showPermissionDenial() {
+  showToast({
+    type: "info",
+    title: "Notifications are off",
+    message: "Tap to allow them for new KOTs.",
+    onPress: () => void Linking.openSettings(),
+  })
+}
+
 /** Plays the sound and shows a notification when KOTs arrive for this device's board. */
 export function useNewKotAlerts(isEnabled: boolean): void {
   const { notifier, soundPlayer } = useAdapters()
   const { events } = useServices()
   const { stationId, isMuted } = useKitchenSettings()
+  const hasRequestedPermissionRef = useRef(false)
 
   useEffect(() => {
-    if (isEnabled) void notifier.requestPermission()
+    if (!isEnabled || hasRequestedPermissionRef.current) return
+    hasRequestedPermissionRef.current = true
+    void notifier.requestPermission().then((status) => {
+      if (status === "denied") showPermissionDenial()
+    })
   }, [isEnabled, notifier])
 
   useEffect(() => {

@@ -120,10 +120,13 @@ test("a new KOT's notification names the table and the dishes", async () => {
   })
 })
 
-test("the board asks for permission to notify", async () => {
-  const { notifier } = await openBoard()
+test("a refused notification permission is reported", async () => {
+  const device = await startDevice(createEventServer(), { role: "kitchen" })
+  device.adapters.notifier.requestPermission.mockResolvedValue("denied")
 
-  expect(notifier.requestPermission).toHaveBeenCalled()
+  await renderApp(device, "/kitchen")
+
+  expect(await screen.findByText("Notifications are off")).toBeOnTheScreen()
 })
 
 test("the board keeps the screen awake", async () => {
