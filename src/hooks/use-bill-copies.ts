@@ -1,20 +1,17 @@
 import { useAction } from "@/hooks/use-action"
 import { useDirectWrite } from "@/hooks/use-direct-write"
-import { useOutletStore } from "@/hooks/use-stores"
+import { usePrinters } from "@/hooks/use-stores"
 import type { Bill } from "@/lib/records"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useServices } from "@/providers/services-provider"
 import { layoutBill } from "@/services/documents/bill-layout"
 import { renderHtml } from "@/services/documents/html-renderer"
-import { selectPrinters } from "@/store/selectors"
 
 /** The actions that make another copy of a bill: on the counter printer, or as a PDF. */
 export function useBillCopies(bill: Bill) {
   const { fileSharing } = useAdapters()
   const { printing } = useServices()
-  const hasCounterPrinter = useOutletStore((state) =>
-    selectPrinters(state).some((printer) => printer.role === "counter"),
-  )
+  const hasCounterPrinter = usePrinters("counter").length > 0
 
   const reprint = useDirectWrite(() => printing.reprintBill(bill.id), {
     errorToastTitle: "Couldn't reprint",

@@ -1,19 +1,18 @@
 import { useAction } from "@/hooks/use-action"
-import { useOutletStore } from "@/hooks/use-stores"
+import { usePrinters } from "@/hooks/use-stores"
 import type { DayClose } from "@/lib/day-close"
 import { describePrinterProblem } from "@/lib/printer-status"
 import type { Printer } from "@/lib/records"
 import { useServices } from "@/providers/services-provider"
 import { showToast } from "@/providers/toast"
 import { layoutDayClose } from "@/services/documents/day-close-layout"
-import { selectPrinters } from "@/store/selectors"
 
 const FAILURE_TITLE = "Couldn't print the summary"
 
 /** An action that prints a day's summary at every counter printer. */
 export function useDayClosePrint() {
   const { printing } = useServices()
-  const printers = useOutletStore(selectPrinters).filter((printer) => printer.role === "counter")
+  const printers = usePrinters("counter")
 
   async function printSummary(printer: Printer, dayClose: DayClose) {
     const delivery = await printing.printDocument(printer, layoutDayClose(dayClose))

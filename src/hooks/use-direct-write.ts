@@ -1,7 +1,7 @@
 import type { FieldValues } from "react-hook-form"
 
 import { type ActionOptions, useAction } from "@/hooks/use-action"
-import { useConnectionStore } from "@/hooks/use-stores"
+import { useIsOffline } from "@/hooks/use-stores"
 import { ERROR_MESSAGES } from "@/lib/error-messages"
 
 /** An action that needs the server. Offline, it is disabled and `errorMessage` says why. */
@@ -11,7 +11,7 @@ export function useDirectWrite<
   Values extends FieldValues = FieldValues,
 >(sendWrite: (input: Input) => Promise<Result>, options?: ActionOptions<Input, Result, Values>) {
   const action = useAction(sendWrite, options)
-  const isOffline = useConnectionStore((state) => state.status === "offline")
+  const isOffline = useIsOffline()
 
   return {
     ...action,

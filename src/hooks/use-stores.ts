@@ -1,9 +1,11 @@
 import { useState } from "react"
 import { useStore } from "zustand"
 
+import type { Printer } from "@/lib/records"
 import { useServices } from "@/providers/services-provider"
 import { type ConnectionState, selectIsOnline } from "@/store/connection-store"
 import type { OutletState } from "@/store/outlet-store"
+import { selectPrinters } from "@/store/selectors"
 import { selectMembership, type SessionState } from "@/store/session-store"
 
 /** `selector` must return the same reference while its data is unchanged. */
@@ -21,6 +23,15 @@ export function useConnectionStore<Value>(selector: (state: ConnectionState) => 
 
 export function useIsOnline(): boolean {
   return useConnectionStore(selectIsOnline)
+}
+
+/** Not the opposite of `useIsOnline`: both are false during a first connection attempt. */
+export function useIsOffline(): boolean {
+  return useConnectionStore((state) => state.status === "offline")
+}
+
+export function usePrinters(role: Printer["role"]): Printer[] {
+  return useOutletStore(selectPrinters).filter((printer) => printer.role === role)
 }
 
 /** The current outlet. The route guards mount an outlet's screens only after it has loaded. */

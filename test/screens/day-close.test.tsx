@@ -2,10 +2,8 @@ import { randomUUID } from "node:crypto"
 
 import { act, screen, waitFor } from "@testing-library/react-native"
 
-import type { ErrorCode } from "@/lib/records"
-import { ApiError } from "@/services/api/errors"
 import { type Device, startDevice } from "@test/device"
-import { createEventServer, type EventServer } from "@test/event-server"
+import { createApiError, createEventServer, type EventServer } from "@test/event-server"
 import { buildCategory, buildMenuItem, buildPrinter } from "@test/factories"
 import { renderApp } from "@test/render-app"
 import { buildDayClose, buildDayClosePreview } from "@test/reports"
@@ -39,10 +37,6 @@ async function closeDay() {
   await enterText("Counted cash", "1050")
   await pressButton("Close day")
   await pressButton("Yes, close")
-}
-
-function createConflict(code: ErrorCode) {
-  return new ApiError(409, { code, message: "test conflict", details: {} })
 }
 
 function addTakeawayItem() {
@@ -135,7 +129,7 @@ describe("closing", () => {
 
   test("asks for a recount when the expected cash has changed", async () => {
     server.handle(CLOSE_ROUTE, () => {
-      throw createConflict("total_changed")
+      throw createApiError(409, "total_changed")
     })
     await openDayClose()
 
@@ -202,7 +196,7 @@ describe("closing", () => {
 
   test("is refused while a write is rejected", async () => {
     server.handle("POST /orders", () => {
-      throw createConflict("stale_write")
+      throw createApiError(409, "stale_write")
     })
     await openDayClose()
 

@@ -65,9 +65,15 @@ test("a late KOT can be sent as a new order at its free table", async () => {
   await expectKot({ tableLabel: "T1", orderId: expect.not.stringMatching(order.id) })
 })
 
-test("no single tap adds the items to the next party", async () => {
+test("a table with another party is not offered for a new order", async () => {
   await openAfterLateKot(settledOrder, nextPartyOrder)
+
+  await screen.findByRole("button", { name: "Choose a table" })
   expect(screen.queryByRole("button", { name: "Send as a new order" })).toBeNull()
+})
+
+test("adding to another party's order asks first", async () => {
+  await openAfterLateKot(settledOrder, nextPartyOrder)
 
   await pressButton("Choose a table")
   await pressButton("T1, Occupied")

@@ -1,14 +1,14 @@
 import { type DeviceConfig, startDevice } from "@test/device"
-import { createEventServer } from "@test/event-server"
+import { createApiError, createEventServer } from "@test/event-server"
 import { buildPrinter, buildStation } from "@test/factories"
 import { createFakeAdapters } from "@test/fakes/adapters"
 import { renderApp } from "@test/render-app"
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { enterText, pressButton, selectRadio } from "@test/user-actions"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { Linking } from "react-native"
 
 import type { DiscoveredPrinter } from "@/adapters/types"
 import type { Printer, Station } from "@/lib/records"
-import { ApiError } from "@/services/api/errors"
 
 const savedPrinter = buildPrinter({ name: "Tandoor", host: "127.0.0.2", lastStatus: "unknown" })
 const advertisedPrinter = { name: "TM-T82", host: "127.0.0.5", port: 9100 }
@@ -32,14 +32,10 @@ function openPrintersWithoutAccess() {
   return openPrinters([], { adapters: { printerDiscovery } })
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }))
-}
-
 async function enterPrinter(name: string, host: string) {
   await pressButton("Add by IP address")
-  await userEvent.paste(screen.getByLabelText("Name"), name)
-  await userEvent.paste(screen.getByLabelText("IP address"), host)
+  await enterText("Name", name)
+  await enterText("IP address", host)
 }
 
 async function savePrinter() {
@@ -80,8 +76,8 @@ describe("the form", () => {
     const { server } = await openPrinters([station])
     await enterPrinter("Drinks", "127.0.0.7")
 
-    await userEvent.press(screen.getByRole("radio", { name: "Bar" }))
-    await userEvent.press(screen.getByRole("radio", { name: "58 mm" }))
+    await selectRadio("Bar")
+    await selectRadio("58 mm")
     await savePrinter()
 
     expect(Object.values(server.records.printers)).toMatchObject([
@@ -93,7 +89,7 @@ describe("the form", () => {
     await openPrinters([buildStation({ name: "Bar" })])
     await pressButton("Add by IP address")
 
-    await userEvent.press(screen.getByRole("radio", { name: "Counter" }))
+    await selectRadio("Counter")
 
     expect(screen.queryByRole("radio", { name: "Bar" })).not.toBeOnTheScreen()
   })
@@ -110,7 +106,7 @@ describe("the form", () => {
   test("keeps the typed values when the server refuses", async () => {
     const { server } = await openPrinters()
     server.handle("POST /printers", () => {
-      throw new ApiError(422, { code: "limit_exceeded", message: "too many printers", details: {} })
+      throw createApiError(422, "limit_exceeded")
     })
     await enterPrinter("Drinks", "127.0.0.7")
 

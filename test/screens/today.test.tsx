@@ -2,10 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { BarChart } from "react-native-gifted-charts"
 
 import { addDaysToDate } from "@/lib/formatters"
-import { ApiError } from "@/services/api/errors"
 import { buildSettledBill } from "@test/billing"
 import { startDevice } from "@test/device"
-import { createEventServer, type EventServer } from "@test/event-server"
+import { createApiError, createEventServer, type EventServer } from "@test/event-server"
 import { buildOrder, buildOrderLine, buildTable } from "@test/factories"
 import { getPathname, renderApp } from "@test/render-app"
 import { buildSalesSummary } from "@test/reports"
@@ -61,7 +60,7 @@ test("reloads when another device settles a bill", async () => {
 test("marks the figures as out of date when a reload fails", async () => {
   await openToday()
   server.handle(SUMMARY_ROUTE, () => {
-    throw new ApiError(500, { code: "internal_error", message: "test failure", details: {} })
+    throw createApiError(500, "internal_error")
   })
 
   await act(async () => void server.publish(buildSettledBill()))

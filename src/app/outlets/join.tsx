@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card"
 import { FormTextField } from "@/components/ui/form-text-field"
 import { Screen } from "@/components/ui/screen"
 import { SubmitButton } from "@/components/ui/submit-button"
+import { UnsavedChangesGuard } from "@/components/ui/unsaved-changes-guard"
 import { useAction } from "@/hooks/use-action"
 import { joinFormSchema } from "@/lib/account-forms"
 import type { Schemas } from "@/lib/records"
@@ -48,6 +49,7 @@ export default function JoinOutletScreen() {
         />
         <DisplayNameField control={form.control} name="displayName" />
       </Card>
+      <UnsavedChangesGuard hasUnsavedChanges={form.formState.isDirty} />
     </Screen>
   )
 }

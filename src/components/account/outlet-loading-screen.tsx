@@ -3,14 +3,14 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
 import { SkeletonList } from "@/components/ui/skeleton-list"
 import { useSelectOutlet } from "@/hooks/use-select-outlet"
-import { useConnectionStore, useMembership } from "@/hooks/use-stores"
+import { useIsOffline, useMembership } from "@/hooks/use-stores"
 import { NETWORK_ERROR_MESSAGE } from "@/lib/error-messages"
 
 /** Shown until this device has the outlet's first snapshot. */
 export function OutletLoadingScreen() {
   const { outletName } = useMembership()
   const selectOutlet = useSelectOutlet()
-  const isOffline = useConnectionStore((state) => state.status === "offline")
+  const isOffline = useIsOffline()
 
   return (
     <Screen

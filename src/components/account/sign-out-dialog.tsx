@@ -21,8 +21,7 @@ export function SignOutDialog({ onCancel }: SignOutDialogProps) {
       }
       confirmLabel="Sign out"
       isDestructive
-      isLoading={signOut.isPending}
-      errorMessage={signOut.errorMessage}
+      action={signOut}
       onConfirm={signOut.run}
       onCancel={onCancel}
     />

@@ -5,10 +5,8 @@ import type { z } from "zod"
 
 import { PAYMENT_MODE_OPTIONS } from "@/components/bill/payment-mode-options"
 import { FormChoiceField } from "@/components/ui/form-choice-field"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { Sheet } from "@/components/ui/sheet"
-import { SubmitButton } from "@/components/ui/submit-button"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { correctionFormSchema } from "@/lib/checkout-forms"
 import { formatMoney, toMinorUnits } from "@/lib/money"
 import { PAYMENT_MODE_LABELS } from "@/lib/payment-modes"
@@ -25,29 +23,24 @@ export function CorrectPaymentSheet({ payment, currency, onClose }: CorrectPayme
     resolver: zodResolver(correctionFormSchema),
     defaultValues: { mode: undefined, reference: "", reason: "Wrong mode selected" },
   })
-  const correction = useDirectWrite(
-    (values: z.output<typeof correctionFormSchema>) =>
-      directWrites.post("/bills/{bill_id}/payments/{payment_id}/correct", {
-        path: { bill_id: payment.billId, payment_id: payment.id },
-        body: { id: replacementId, ...values },
-      }),
-    { form, onSuccess: onClose },
-  )
+
+  function saveCorrection(values: z.output<typeof correctionFormSchema>) {
+    return directWrites.post("/bills/{bill_id}/payments/{payment_id}/correct", {
+      path: { bill_id: payment.billId, payment_id: payment.id },
+      body: { id: replacementId, ...values },
+    })
+  }
+
   const amountText = formatMoney(toMinorUnits(payment.amount), currency)
 
   return (
-    <Sheet
+    <FormSheet
       title="Correct payment mode"
       subtitle={`${amountText} was recorded as ${PAYMENT_MODE_LABELS[payment.mode]}`}
-      hasUnsavedChanges={form.formState.isDirty}
+      form={form}
+      saveLabel="Save correction"
+      saveValues={saveCorrection}
       onClose={onClose}
-      footer={
-        <SubmitButton
-          label="Save correction"
-          action={correction}
-          onPress={form.handleSubmit(correction.run)}
-        />
-      }
     >
       <FormChoiceField
         control={form.control}
@@ -57,6 +50,6 @@ export function CorrectPaymentSheet({ payment, currency, onClose }: CorrectPayme
       />
       <FormTextField control={form.control} name="reference" label="Reference (optional)" />
       <FormTextField control={form.control} name="reason" label="Reason" />
-    </Sheet>
+    </FormSheet>
   )
 }

@@ -72,7 +72,7 @@ export function DiscountSheet({
         control={control}
         name="value"
         label={isPercent ? "Percent off" : "Amount off"}
-        prefix={isPercent ? undefined : CURRENCIES[currency].symbol}
+        prefix={isPercent ? undefined : CURRENCIES[currency].symbol.trim()}
         suffix={isPercent ? "%" : undefined}
         inputMode="decimal"
         selectTextOnFocus

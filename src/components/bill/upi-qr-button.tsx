@@ -1,5 +1,5 @@
 import { useState } from "react"
-import { Keyboard, Pressable, View } from "react-native"
+import { Pressable, View } from "react-native"
 
 import { QrCode } from "@/components/bill/qr-code"
 import { Button } from "@/components/ui/button"
@@ -27,17 +27,12 @@ export function UpiQrButton({ amount, billNumber }: UpiQrButtonProps) {
     billNumber,
   })
 
-  function enlargeQrCode() {
-    Keyboard.dismiss()
-    setIsEnlarged(true)
-  }
-
   return (
     <>
       <Pressable
         role="button"
         aria-label="Show UPI QR code"
-        onPress={enlargeQrCode}
+        onPress={() => setIsEnlarged(true)}
         className="mr-1 overflow-hidden rounded-lg border border-accent active:opacity-70"
       >
         <QrCode content={link} width={TOUCH_TARGET_SIZE} />

@@ -4,10 +4,8 @@ import { useForm } from "react-hook-form"
 import type { z } from "zod"
 
 import { FormAmountField } from "@/components/ui/form-amount-field"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { Sheet } from "@/components/ui/sheet"
-import { SubmitButton } from "@/components/ui/submit-button"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useOutlet } from "@/hooks/use-stores"
 import { CASH_DIRECTION_LABELS, type CashDirection, cashMovementSchema } from "@/lib/day-close"
 import { formatLongDate } from "@/lib/formatters"
@@ -40,21 +38,21 @@ export function CashMovementSheet({
     resolver: zodResolver(cashMovementSchema),
     defaultValues: { amount: "", reason: "" },
   })
-  const save = useDirectWrite(
-    ({ amount, reason }: z.output<typeof cashMovementSchema>) =>
-      directWrites.post("/cash-movements", {
-        body: { id, direction, businessDate, amount: toDecimalString(amount), reason },
-      }),
-    { form, onSuccess: onSaved },
-  )
+
+  async function saveMovement({ amount, reason }: z.output<typeof cashMovementSchema>) {
+    await directWrites.post("/cash-movements", {
+      body: { id, direction, businessDate, amount: toDecimalString(amount), reason },
+    })
+    onSaved()
+  }
 
   return (
-    <Sheet
+    <FormSheet
       title={CASH_DIRECTION_LABELS[direction]}
       subtitle={`Counts on ${formatLongDate(businessDate)}`}
-      hasUnsavedChanges={form.formState.isDirty}
+      form={form}
+      saveValues={saveMovement}
       onClose={onClose}
-      footer={<SubmitButton label="Save" action={save} onPress={form.handleSubmit(save.run)} />}
     >
       <FormAmountField control={form.control} name="amount" label="Amount" currency={currency} />
       <FormTextField
@@ -63,6 +61,6 @@ export function CashMovementSheet({
         label="Reason"
         hint={REASON_HINTS[direction]}
       />
-    </Sheet>
+    </FormSheet>
   )
 }

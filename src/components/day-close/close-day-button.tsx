@@ -1,6 +1,6 @@
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
-import { useConnectionStore, useOutletStore } from "@/hooks/use-stores"
+import { useIsOffline, useOutletStore } from "@/hooks/use-stores"
 import { ERROR_MESSAGES } from "@/lib/error-messages"
 import type { OutletState } from "@/store/outlet-store"
 
@@ -14,7 +14,7 @@ function selectUnsyncedMessage({ pendingWrites, rejectedWrites }: OutletState): 
 
 export function CloseDayButton({ onPress }: CloseDayButtonProps) {
   const unsyncedMessage = useOutletStore(selectUnsyncedMessage)
-  const isOffline = useConnectionStore((state) => state.status === "offline")
+  const isOffline = useIsOffline()
   const refusalMessage = unsyncedMessage ?? (isOffline ? ERROR_MESSAGES.offline : null)
 
   return (

@@ -69,8 +69,7 @@ export function CloseDayDialog({
       title={`Close ${formatPeriod(preview)}?`}
       message={`${difference.label}. ${consequence} You can't undo this.`}
       confirmLabel="Yes, close"
-      isLoading={close.isPending}
-      errorMessage={hasCashChanged ? CASH_CHANGED_MESSAGE : close.errorMessage}
+      action={hasCashChanged ? { ...close, errorMessage: CASH_CHANGED_MESSAGE } : close}
       onConfirm={close.run}
       onCancel={onCancel}
     />

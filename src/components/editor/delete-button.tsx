@@ -44,8 +44,7 @@ export function DeleteButton<Result>({
           message={message}
           confirmLabel="Delete"
           isDestructive
-          isLoading={deletion.isPending}
-          errorMessage={deletion.errorMessage}
+          action={deletion}
           onConfirm={() => deletion.run()}
           onCancel={cancelDeletion}
         />

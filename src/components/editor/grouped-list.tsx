@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import { SectionTitle } from "@/components/ui/section-title"
 
-export type ListGroup<Item> = { title?: string; items: readonly Item[] }
+type ListGroup<Item> = { title?: string; items: readonly Item[] }
 
 type Entry<Item> =
   | { type: "title"; key: string; title: string }

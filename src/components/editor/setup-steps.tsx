@@ -34,14 +34,14 @@ export function SetupSteps({ className = "" }: SetupStepsProps) {
           <Chip
             icon="grid-outline"
             label="Add tables"
-            onPress={() => router.push("/settings/tables")}
+            onPress={() => router.navigate("/settings/tables")}
           />
         )}
         {!hasPrinters && (
           <Chip
             icon="print-outline"
             label="Add printer"
-            onPress={() => router.push("/settings/printers")}
+            onPress={() => router.navigate("/settings/printers")}
           />
         )}
         <Chip icon="arrow-forward" label="Take order" onPress={() => router.dismissTo("/floor")} />

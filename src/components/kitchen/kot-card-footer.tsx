@@ -3,11 +3,10 @@ import { View } from "react-native"
 import { CardAction, type CardActionProps } from "@/components/kitchen/card-action"
 import { useAction } from "@/hooks/use-action"
 import { useReprintKot } from "@/hooks/use-reprint-kot"
-import { useOutletStore } from "@/hooks/use-stores"
+import { usePrinters } from "@/hooks/use-stores"
 import type { KotStatus } from "@/lib/records"
 import { useServices } from "@/providers/services-provider"
 import { hasRemainingLines } from "@/store/kitchen-board"
-import { selectPrinters } from "@/store/selectors"
 import type { KotView } from "@/store/views"
 
 type Transition = Omit<CardActionProps, "onPress"> & { status: KotStatus }
@@ -28,9 +27,7 @@ type KotCardFooterProps = { kot: KotView }
 
 export function KotCardFooter({ kot }: KotCardFooterProps) {
   const { orders } = useServices()
-  const hasPrinter = useOutletStore((state) =>
-    selectPrinters(state).some((printer) => printer.role === "kitchen"),
-  )
+  const hasPrinter = usePrinters("kitchen").length > 0
   const reprint = useReprintKot()
   const setStatus = useAction((status: KotStatus) => orders.setKotStatus(kot.id, status), {
     errorToastTitle: "Couldn't update the ticket",

@@ -4,11 +4,10 @@ import { View } from "react-native"
 import type { z } from "zod"
 
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { FormChoiceField } from "@/components/ui/form-choice-field"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
 import { Text } from "@/components/ui/text"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useOutlet, useOutletStore } from "@/hooks/use-stores"
 import { formatPercent } from "@/lib/formatters"
 import { categorySchema, toCategoryFormValues } from "@/lib/menu-forms"
@@ -33,14 +32,12 @@ export function CategorySheet({ category, onClose }: CategorySheetProps) {
       ? directWrites.patch("/categories/{category_id}", { path, body })
       : directWrites.post("/categories", { body })
   }
-  const save = useDirectWrite(saveCategory, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title={path ? "Edit category" : "Add category"}
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
-      onSave={form.handleSubmit(save.run)}
+      form={form}
+      saveValues={saveCategory}
       onClose={onClose}
     >
       <FormTextField
@@ -93,6 +90,6 @@ export function CategorySheet({ category, onClose }: CategorySheetProps) {
           onDeleted={onClose}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   )
 }

@@ -1,6 +1,10 @@
+import { View } from "react-native"
+
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { ItemFields } from "@/components/menu/item-fields"
+import { ActionNotice } from "@/components/ui/action-notice"
+import { Button } from "@/components/ui/button"
+import { Sheet } from "@/components/ui/sheet"
 import { useItemForm } from "@/hooks/use-item-form"
 import type { MenuItem } from "@/lib/records"
 import { useServices } from "@/providers/services-provider"
@@ -21,15 +25,34 @@ export function ItemSheet({ item, onClose }: ItemSheetProps) {
   }
 
   return (
-    <EditorSheet
+    <Sheet
       title={id ? "Edit item" : "Add item"}
       subtitle={lastAddedName && `${lastAddedName} added`}
       hasUnsavedChanges={isDirty}
-      save={save}
-      saveLabel={hasFinishedSeries ? "Done" : "Save"}
-      secondaryAction={id ? undefined : { label: "Save and add next", onPress: saveAndAddAnother }}
-      onSave={hasFinishedSeries ? onClose : saveAndFinish}
       onClose={onClose}
+      footer={
+        <>
+          <ActionNotice action={save} />
+          <View className="flex-row flex-wrap gap-2">
+            {id === undefined && (
+              <Button
+                variant="outlined"
+                label="Save and add next"
+                className="grow"
+                isDisabled={save.isDisabled || save.isPending}
+                onPress={saveAndAddAnother}
+              />
+            )}
+            <Button
+              label={hasFinishedSeries ? "Done" : "Save"}
+              className="grow"
+              isLoading={save.isPending}
+              isDisabled={save.isDisabled}
+              onPress={hasFinishedSeries ? onClose : saveAndFinish}
+            />
+          </View>
+        </>
+      }
     >
       <ItemFields form={form} isNew={!id} />
       {id !== undefined && (
@@ -43,6 +66,6 @@ export function ItemSheet({ item, onClose }: ItemSheetProps) {
           onDeleted={reportDeletion}
         />
       )}
-    </EditorSheet>
+    </Sheet>
   )
 }

@@ -3,10 +3,9 @@ import { useForm } from "react-hook-form"
 import { View } from "react-native"
 
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { OptionFields } from "@/components/menu/option-fields"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import {
   type OptionGroupFormOutput,
   optionGroupSchema,
@@ -30,14 +29,12 @@ export function OptionGroupSheet({ group, onClose }: OptionGroupSheetProps) {
       ? directWrites.patch("/option-groups/{group_id}", { path, body })
       : directWrites.post("/option-groups", { body })
   }
-  const save = useDirectWrite(saveGroup, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title={path ? "Edit group" : "Add group"}
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
-      onSave={form.handleSubmit(save.run)}
+      form={form}
+      saveValues={saveGroup}
       onClose={onClose}
     >
       <FormTextField
@@ -77,6 +74,6 @@ export function OptionGroupSheet({ group, onClose }: OptionGroupSheetProps) {
           onDeleted={onClose}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   )
 }

@@ -3,9 +3,8 @@ import { useForm } from "react-hook-form"
 import type { z } from "zod"
 
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { stationSchema } from "@/lib/menu-forms"
 import type { Station } from "@/lib/records"
 import { useServices } from "@/providers/services-provider"
@@ -22,14 +21,12 @@ export function StationSheet({ station: { id, name = "" }, onClose }: StationShe
       ? directWrites.patch("/stations/{station_id}", { path, body })
       : directWrites.post("/stations", { body })
   }
-  const save = useDirectWrite(saveStation, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title={path ? "Edit station" : "Add station"}
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
-      onSave={form.handleSubmit(save.run)}
+      form={form}
+      saveValues={saveStation}
       onClose={onClose}
     >
       <FormTextField
@@ -49,6 +46,6 @@ export function StationSheet({ station: { id, name = "" }, onClose }: StationShe
           onDeleted={onClose}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   )
 }

@@ -2,8 +2,8 @@ import { useState } from "react"
 
 import { TablePicker } from "@/components/floor/table-picker"
 import type { LineSelection } from "@/components/order-transfer/line-selection-sheet"
+import { ActionNotice } from "@/components/ui/action-notice"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
-import { Notice } from "@/components/ui/notice"
 import { Sheet } from "@/components/ui/sheet"
 import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useServices } from "@/providers/services-provider"
@@ -74,7 +74,7 @@ export function MoveSheet({ order, lines, onMoved, onClose }: MoveSheetProps) {
       <Sheet
         title="Move to table"
         subtitle="Choose an occupied table to merge with its order."
-        footer={move.errorMessage && <Notice message={move.errorMessage} />}
+        footer={move.errorMessage && <ActionNotice action={move} />}
         onClose={onClose}
       >
         <TablePicker
@@ -89,8 +89,7 @@ export function MoveSheet({ order, lines, onMoved, onClose }: MoveSheetProps) {
           title={`Move to ${unconfirmedTarget.table.label}?`}
           message={listConsequences(unconfirmedTarget).join(" ")}
           confirmLabel={unconfirmedTarget.state === "free" ? "Move" : "Merge"}
-          isLoading={move.isPending}
-          errorMessage={move.errorMessage}
+          action={move}
           onConfirm={() => move.run(unconfirmedTarget)}
           onCancel={() => setUnconfirmedTarget(undefined)}
         />

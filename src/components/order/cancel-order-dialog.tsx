@@ -16,8 +16,7 @@ export function CancelOrderDialog({ order, onCancelled, onClose }: CancelOrderDi
       confirmLabel="Cancel order"
       cancelLabel="Keep"
       isDestructive
-      isLoading={cancel.isPending}
-      errorMessage={cancel.errorMessage}
+      action={cancel}
       onConfirm={() => cancel.run(order.id)}
       onCancel={onClose}
     />

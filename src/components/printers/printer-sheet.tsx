@@ -2,9 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm } from "react-hook-form"
 
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { PrinterFields } from "@/components/printers/printer-fields"
-import { useDirectWrite } from "@/hooks/use-direct-write"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { useOutletStore } from "@/hooks/use-stores"
 import { createPrinterSchema, type PrinterSettings, toPrinterFormValues } from "@/lib/printer-form"
 import type { Printer } from "@/lib/records"
@@ -29,14 +28,12 @@ export function PrinterSheet({ printer, onClose }: PrinterSheetProps) {
       ? directWrites.patch("/printers/{printer_id}", { path, body })
       : directWrites.post("/printers", { body })
   }
-  const save = useDirectWrite(savePrinter, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title={path ? "Edit printer" : "Add printer"}
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
-      onSave={form.handleSubmit(save.run)}
+      form={form}
+      saveValues={savePrinter}
       onClose={onClose}
     >
       <PrinterFields control={form.control} />
@@ -49,6 +46,6 @@ export function PrinterSheet({ printer, onClose }: PrinterSheetProps) {
           onDeleted={onClose}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   )
 }

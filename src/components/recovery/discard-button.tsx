@@ -44,7 +44,7 @@ export function DiscardButton({ rejection }: DiscardButtonProps) {
           confirmLabel="Discard"
           cancelLabel="Keep"
           isDestructive
-          isLoading={discard.isPending}
+          action={discard}
           onConfirm={discard.run}
           onCancel={() => setIsConfirming(false)}
         />

@@ -64,8 +64,7 @@ export function JoinCodeCard() {
           title="Replace the join code?"
           message="The current code will stop working. People who have already joined stay."
           confirmLabel="Replace"
-          isLoading={replaceCode.isPending}
-          errorMessage={replaceCode.errorMessage}
+          action={replaceCode}
           onConfirm={replaceCode.run}
           onCancel={() => setIsConfirming(false)}
         />

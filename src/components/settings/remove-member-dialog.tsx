@@ -19,8 +19,7 @@ export function RemoveMemberDialog({ member, onRemoved, onCancel }: RemoveMember
       }
       confirmLabel={verb}
       isDestructive
-      isLoading={updateMember.isPending}
-      errorMessage={updateMember.errorMessage}
+      action={updateMember}
       onConfirm={() => updateMember.run({ status: "removed" })}
       onCancel={onCancel}
     />

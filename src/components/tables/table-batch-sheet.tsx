@@ -4,10 +4,9 @@ import { useForm, useWatch } from "react-hook-form"
 import { View } from "react-native"
 import type { z } from "zod"
 
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { FormSuggestionField } from "@/components/editor/form-suggestion-field"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useTableSections } from "@/hooks/use-table-sections"
 import { formatCount } from "@/lib/formatters"
 import {
@@ -43,15 +42,13 @@ export function TableBatchSheet({ existingLabels, onClose }: TableBatchSheetProp
     const tables = labels.map((label) => ({ label, seats, section: resolveSection(section) }))
     return directWrites.post("/tables/batch", { body: { tables } })
   }
-  const save = useDirectWrite(saveTables, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title="Add several tables"
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
+      form={form}
       saveLabel={numbering ? `Add ${formatCount(labels.length, "table")}` : "Add tables"}
-      onSave={form.handleSubmit(save.run)}
+      saveValues={saveTables}
       onClose={onClose}
     >
       <View className="flex-row gap-3">
@@ -86,6 +83,6 @@ export function TableBatchSheet({ existingLabels, onClose }: TableBatchSheetProp
         hint={SECTION_HINT}
         suggestions={sections}
       />
-    </EditorSheet>
+    </FormSheet>
   )
 }

@@ -4,11 +4,10 @@ import { View } from "react-native"
 import type { z } from "zod"
 
 import { DeleteButton } from "@/components/editor/delete-button"
-import { EditorSheet } from "@/components/editor/editor-sheet"
 import { FormSuggestionField } from "@/components/editor/form-suggestion-field"
+import { FormSheet } from "@/components/ui/form-sheet"
 import { FormTextField } from "@/components/ui/form-text-field"
 import { Notice } from "@/components/ui/notice"
-import { useDirectWrite } from "@/hooks/use-direct-write"
 import { useTableSections } from "@/hooks/use-table-sections"
 import type { Table } from "@/lib/records"
 import { DEFAULT_SEAT_COUNT, SECTION_HINT, tableSchema } from "@/lib/table-forms"
@@ -32,14 +31,12 @@ export function TableSheet({ table, onClose }: TableSheetProps) {
       ? directWrites.patch("/tables/{table_id}", { path, body })
       : directWrites.post("/tables", { body })
   }
-  const save = useDirectWrite(saveTable, { form, onSuccess: onClose })
 
   return (
-    <EditorSheet
+    <FormSheet
       title={path ? "Edit table" : "Add table"}
-      hasUnsavedChanges={form.formState.isDirty}
-      save={save}
-      onSave={form.handleSubmit(save.run)}
+      form={form}
+      saveValues={saveTable}
       onClose={onClose}
     >
       <View className="flex-row gap-3">
@@ -72,6 +69,6 @@ export function TableSheet({ table, onClose }: TableSheetProps) {
           onDeleted={onClose}
         />
       )}
-    </EditorSheet>
+    </FormSheet>
   )
 }

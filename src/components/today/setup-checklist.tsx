@@ -65,7 +65,7 @@ export function SetupChecklist() {
             tone={isDone ? "success" : "brand"}
             title={step.title}
             description={isDone ? "Done" : step.description}
-            onPress={() => router.push(step.path)}
+            onPress={() => router.navigate(step.path)}
           />
         )
       })}

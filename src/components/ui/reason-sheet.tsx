@@ -3,10 +3,11 @@ import type { PropsWithChildren } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { z } from "zod"
 
+import type { ActionState } from "@/components/ui/action-notice"
 import { FormTextField } from "@/components/ui/form-text-field"
 import { RadioChips } from "@/components/ui/radio-chips"
 import { Sheet } from "@/components/ui/sheet"
-import { type ActionState, SubmitButton } from "@/components/ui/submit-button"
+import { SubmitButton } from "@/components/ui/submit-button"
 import { reasonRule } from "@/lib/form-rules"
 
 const reasonFormSchema = z.object({ reason: reasonRule })

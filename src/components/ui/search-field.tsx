@@ -10,16 +10,9 @@ type SearchFieldProps = {
   value: string
   onChangeText(text: string): void
   onFocus?(): void
-  onSubmit?(): void
 }
 
-export function SearchField({
-  placeholder,
-  value,
-  onChangeText,
-  onFocus,
-  onSubmit,
-}: SearchFieldProps) {
+export function SearchField({ placeholder, value, onChangeText, onFocus }: SearchFieldProps) {
   const colors = useThemeColors()
 
   return (
@@ -33,7 +26,6 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         onFocus={onFocus}
-        onSubmitEditing={onSubmit}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,9 +1,6 @@
+import { ActionNotice, type ActionState } from "@/components/ui/action-notice"
 import { Button, type ButtonProps } from "@/components/ui/button"
-import { Notice } from "@/components/ui/notice"
 import { NETWORK_ERROR_MESSAGE } from "@/lib/error-messages"
-
-/** The result of `useAction` or `useDirectWrite`. */
-export type ActionState = { isPending: boolean; errorMessage: string | null; isDisabled?: boolean }
 
 type SubmitButtonProps = Omit<ButtonProps, "isLoading"> & { action: ActionState }
 
@@ -11,7 +8,7 @@ type SubmitButtonProps = Omit<ButtonProps, "isLoading"> & { action: ActionState 
 export function SubmitButton({ action, label, isDisabled, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
-      <Notice message={action.errorMessage} tone={action.isDisabled ? "neutral" : "danger"} />
+      <ActionNotice action={action} />
       <Button
         {...buttonProps}
         label={action.errorMessage === NETWORK_ERROR_MESSAGE ? "Retry" : label}

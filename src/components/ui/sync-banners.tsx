@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
-import { useConnectionStore, useOutletStore } from "@/hooks/use-stores"
+import { useIsOffline, useOutletStore } from "@/hooks/use-stores"
 import { formatCount } from "@/lib/formatters"
 import { formatOfflineMessage } from "@/store/offline-message"
 import { selectRejections } from "@/store/rejections"
@@ -25,7 +25,7 @@ function OfflineBanner() {
 }
 
 export function SyncBanners() {
-  const isOffline = useConnectionStore((state) => state.status === "offline")
+  const isOffline = useIsOffline()
   const rejectionCount = useOutletStore((state) => selectRejections(state).length)
   const isRecoveryScreen = useRoute().name === "needs-attention"
 

@@ -3,8 +3,8 @@ import { View } from "react-native"
 
 import { ImportGuide } from "@/components/menu/import-guide"
 import { ImportPreview } from "@/components/menu/import-preview"
+import { ActionNotice } from "@/components/ui/action-notice"
 import { Button } from "@/components/ui/button"
-import { Notice } from "@/components/ui/notice"
 import { Screen } from "@/components/ui/screen"
 import { navigateBack } from "@/components/ui/screen-header"
 import { useMenuImport } from "@/hooks/use-menu-import"
@@ -34,7 +34,7 @@ export default function ImportMenuScreen() {
       isScrollable={!preview}
       footer={
         <>
-          <Notice message={errorMessage} />
+          <ActionNotice action={{ ...selection, errorMessage }} />
           <View className="flex-row flex-wrap gap-2">
             <Button
               variant={canImport ? "outlined" : "primary"}
