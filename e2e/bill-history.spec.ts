@@ -1,11 +1,7 @@
-import {
-  generateBillOnScreen,
-  getAmountRow,
-  selectBillAction,
-  submitVoidReason,
-} from "./screens/bill"
+import { generateBillOnScreen, submitVoidReason } from "./screens/bill"
 import { getBillRows, openPastBill, selectBillFilter } from "./screens/bills"
-import { goBack } from "./screens/navigation"
+import { getFigure } from "./screens/figures"
+import { goBack, selectOverflowAction } from "./screens/navigation"
 import { createSettledBill, createUnpaidBill, getBillPath, sendDosaKot } from "./support/bills"
 import { expect, test } from "./support/fixtures"
 
@@ -17,7 +13,7 @@ test("day totals follow a settlement on another device", async ({ outlet, openDe
 
   await createSettledBill(outlet, "upi")
 
-  await expect(getAmountRow(page, "UPI ₹252.00")).toBeVisible()
+  await expect(getFigure(page, "UPI ₹252.00")).toBeVisible()
 })
 
 test("mode and status filters select bills", async ({ outlet, openDevice }) => {
@@ -53,7 +49,7 @@ test("a reprinted bill is headed REPRINT", async ({ outlet, printers, openDevice
   await generateBillOnScreen(page)
   await page.getByText("Printed", { exact: true }).waitFor()
 
-  await selectBillAction(page, "Reprint")
+  await selectOverflowAction(page, "Reprint")
 
   await expect
     .poll(() => printers.counter.tickets.map((ticket) => ticket.lines.includes("REPRINT")))
@@ -65,11 +61,11 @@ test("a void removes the bill from the day totals", async ({ outlet, openDevice 
   const { page } = await openDevice("owner", { path: "/bills" })
   await openPastBill(page, 1)
 
-  await selectBillAction(page, "Void bill")
+  await selectOverflowAction(page, "Void bill")
   await submitVoidReason(page, "Billed twice")
   await goBack(page)
 
-  await expect(getAmountRow(page, "Cash ₹0.00")).toBeVisible()
+  await expect(getFigure(page, "Cash ₹0.00")).toBeVisible()
 })
 
 test("a correction moves the payment to its actual mode", async ({ outlet, openDevice }) => {
@@ -82,6 +78,6 @@ test("a correction moves the payment to its actual mode", async ({ outlet, openD
   await page.getByRole("button", { name: "Save correction" }).click()
   await goBack(page)
 
-  await expect(getAmountRow(page, "Cash ₹0.00")).toBeVisible()
-  await expect(getAmountRow(page, "Card ₹252.00")).toBeVisible()
+  await expect(getFigure(page, "Cash ₹0.00")).toBeVisible()
+  await expect(getFigure(page, "Card ₹252.00")).toBeVisible()
 })

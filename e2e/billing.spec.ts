@@ -2,13 +2,13 @@ import { settleBill, sendKot } from "../dev/api/orders"
 import {
   addPayment,
   generateBillOnScreen,
-  getAmountRow,
   getGenerateButton,
-  selectBillAction,
   settleBillOnScreen,
   submitDiscount,
   submitVoidReason,
 } from "./screens/bill"
+import { getFigure } from "./screens/figures"
+import { selectOverflowAction } from "./screens/navigation"
 import { createUnpaidBill, getBillPath, sendDosaKot, updateOutlet } from "./support/bills"
 import { expect, test } from "./support/fixtures"
 import { listTicketTexts } from "./support/tickets"
@@ -20,8 +20,8 @@ test("a discount that is entered three times applies once", async ({ outlet, ope
   for (let entryCount = 0; entryCount < 3; entryCount++) await submitDiscount(page, "Percent", "10")
   await generateBillOnScreen(page)
 
-  await expect(getAmountRow(page, "Tax 5% ₹10.80")).toBeVisible()
-  await expect(getAmountRow(page, "Total ₹226.80")).toBeVisible()
+  await expect(getFigure(page, "Tax 5% ₹10.80")).toBeVisible()
+  await expect(getFigure(page, "Total ₹226.80")).toBeVisible()
 })
 
 test("a waiter is told the largest discount allowed", async ({ outlet, openDevice }) => {
@@ -82,7 +82,7 @@ test("typed payments are kept when another device changes the order", async ({
   await generateBillOnScreen(page)
 
   await expect(page.getByLabel("UPI amount")).toHaveValue("200")
-  await expect(getAmountRow(page, "Still to pay ₹94.00")).toBeVisible()
+  await expect(getFigure(page, "Still to pay ₹94.00")).toBeVisible()
 })
 
 test("a new payment scrolls into view on a small phone", async ({ outlet, openDevice }) => {
@@ -100,7 +100,7 @@ test("typed payments survive a restart", async ({ outlet, openDevice }) => {
     path: getBillPath(await createUnpaidBill(outlet)),
   })
   await addPayment(page, "UPI", "200")
-  await getAmountRow(page, "Still to pay ₹52.00").waitFor()
+  await getFigure(page, "Still to pay ₹52.00").waitFor()
 
   await page.reload()
 
@@ -135,7 +135,7 @@ test("uneven equal shares settle the bill exactly", async ({ outlet, openDevice 
 test("the owner writes off a walkout", async ({ outlet, openDevice }) => {
   const { page } = await openDevice("owner", { path: getBillPath(await createUnpaidBill(outlet)) })
 
-  await selectBillAction(page, "Write off")
+  await selectOverflowAction(page, "Write off")
   await submitVoidReason(page, "Left without paying")
 
   await expect(page.getByText("Meera wrote off bill 1: Left without paying")).toBeVisible()

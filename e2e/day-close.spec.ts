@@ -6,10 +6,10 @@ import {
   getDaySummary,
   recordCashOut,
 } from "./screens/day-close"
+import { getFigure } from "./screens/figures"
 import { openTable } from "./screens/floor"
 import { goBack, openSetting, openTab } from "./screens/navigation"
 import { addItem, sendKotOnScreen } from "./screens/order"
-import { getFigure } from "./screens/today"
 import { createSettledBill } from "./support/bills"
 import { expect, test } from "./support/fixtures"
 

@@ -1,11 +1,7 @@
 import { decodeQrBitmap } from "../test/decode-qr"
-import {
-  addPayment,
-  generateBillOnScreen,
-  getAmountRow,
-  saveCustomer,
-  selectBillAction,
-} from "./screens/bill"
+import { addPayment, generateBillOnScreen, saveCustomer } from "./screens/bill"
+import { getFigure } from "./screens/figures"
+import { selectOverflowAction } from "./screens/navigation"
 import {
   createUnpaidBill,
   CUSTOMER_GSTIN,
@@ -51,9 +47,9 @@ test.describe("with a GSTIN", () => {
 
     const { page } = await openDevice("counter", { path: getBillPath(await sendDosaKot(outlet)) })
 
-    await expect(getAmountRow(page, "Taxable value ₹228.58")).toBeVisible()
-    await expect(getAmountRow(page, "CGST 2.5% ₹5.71")).toBeVisible()
-    await expect(getAmountRow(page, "Total ₹240.00")).toBeVisible()
+    await expect(getFigure(page, "Taxable value ₹228.58")).toBeVisible()
+    await expect(getFigure(page, "CGST 2.5% ₹5.71")).toBeVisible()
+    await expect(getFigure(page, "Total ₹240.00")).toBeVisible()
   })
 })
 
@@ -88,7 +84,7 @@ test.describe("with a UPI id", () => {
   test("the PDF copy has a QR code for its total", async ({ outlet, openDevice }) => {
     const device = await openDevice("waiter", { path: getBillPath(await createUnpaidBill(outlet)) })
 
-    await selectBillAction(device.page, "Share PDF")
+    await selectOverflowAction(device.page, "Share PDF")
     await expect.poll(device.getActivity).toHaveProperty("sharedFiles.0.name", "bill-1.pdf")
 
     const [file] = (await device.getActivity()).sharedFiles

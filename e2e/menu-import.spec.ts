@@ -1,6 +1,7 @@
 import { getEditorRow } from "./screens/editor"
 import { openTable } from "./screens/floor"
-import { chooseMenuFile, confirmImport, selectMenuAction } from "./screens/menu"
+import { chooseMenuFile, confirmImport } from "./screens/menu"
+import { selectOverflowAction } from "./screens/navigation"
 import { addItem, getOrderSummary, sendKotOnScreen } from "./screens/order"
 import { addSeveralTables } from "./screens/tables"
 import { expect, test } from "./support/fixtures"
@@ -27,7 +28,7 @@ test.describe("a new outlet", () => {
 
 test("a previewed change is saved on confirmation", async ({ openDevice }) => {
   const { page } = await openDevice("owner", { path: "/settings/menu" })
-  await selectMenuAction(page, "Import spreadsheet")
+  await selectOverflowAction(page, "Import spreadsheet")
   await chooseMenuFile(page, "Item;Rate;Category\nMasala Dosa;132,50;Mains")
   await expect(page.getByText("₹120 → ₹132.50")).toBeVisible()
 
@@ -55,12 +56,12 @@ test("a missing column is named", async ({ openDevice }) => {
 
 test("the exported menu imports without a change", async ({ openDevice }) => {
   const { page, getActivity } = await openDevice("owner", { path: "/settings/menu" })
-  await selectMenuAction(page, "Export spreadsheet")
+  await selectOverflowAction(page, "Export spreadsheet")
   await expect.poll(async () => (await getActivity()).sharedFiles).toHaveLength(1)
   const { sharedFiles } = await getActivity()
   const bytes = sharedFiles.flatMap((file) => ("bytes" in file ? [...file.bytes] : []))
 
-  await selectMenuAction(page, "Import spreadsheet")
+  await selectOverflowAction(page, "Import spreadsheet")
   await chooseMenuFile(page, Buffer.from(bytes))
 
   await expect(page.getByText("The menu already matches")).toBeVisible()

@@ -1,7 +1,7 @@
 import { getData } from "../dev/api/api-client"
 import { generateBill, sendKot, settleBill } from "../dev/api/orders"
 import { getTableTile, openTable } from "./screens/floor"
-import { confirmDialog } from "./screens/navigation"
+import { confirmDialog, selectOverflowAction } from "./screens/navigation"
 import {
   addItem,
   addNote,
@@ -10,7 +10,6 @@ import {
   getSendButton,
   openCustomization,
   saveCustomization,
-  selectOrderAction,
   sendKotOnScreen,
   toggleOrderLines,
 } from "./screens/order"
@@ -99,7 +98,7 @@ test("cancelling an unsent order frees its table", async ({ openDevice }) => {
   await openTable(page, "T1")
   await addItem(page, "Masala Dosa")
 
-  await selectOrderAction(page, "Cancel order")
+  await selectOverflowAction(page, "Cancel order")
   await confirmDialog(page, "Cancel order")
 
   await expect(getTableTile(page, "T1")).toContainText("Free")

@@ -20,7 +20,7 @@ test.describe("an outlet without printers", () => {
     await sendTestPrint(page, "Kitchen printer")
 
     await expect(getPrinterCard(page, "Kitchen printer")).toContainText("Ready")
-    expect(printers.kitchen.tickets[0]?.lines).toContain("TEST PRINT")
+    await expect.poll(() => printers.kitchen.tickets[0]?.lines ?? []).toContain("TEST PRINT")
   })
 
   test("a counter printer is added by its address", async ({ openDevice, printers }) => {

@@ -1,6 +1,7 @@
 import { createMenu } from "../dev/api/menu"
 import { getKotCard } from "./screens/kitchen"
-import { addItem, getAddButton, selectOrderAction, sendKotOnScreen } from "./screens/order"
+import { selectOverflowAction } from "./screens/navigation"
+import { addItem, getAddButton, sendKotOnScreen } from "./screens/order"
 import { expect, test } from "./support/fixtures"
 import { listTicketTexts } from "./support/tickets"
 import { getData } from "../dev/api/api-client"
@@ -43,7 +44,7 @@ test("the token and the customer's name appear on the card and the ticket", asyn
   const kitchen = await openDevice("kitchen")
   await addItem(page, "Vada Pav")
 
-  await selectOrderAction(page, "Customer name")
+  await selectOverflowAction(page, "Customer name")
   await page.getByLabel("Name", { exact: true }).fill("Blue cap")
   await page.getByRole("button", { name: "Save" }).click()
   await sendKotOnScreen(page)

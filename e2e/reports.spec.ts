@@ -1,9 +1,10 @@
 import { getData } from "../dev/api/api-client"
 import { settleBill } from "../dev/api/orders"
 import { generateSales } from "../dev/seed/sales"
+import { getFigure } from "./screens/figures"
 import { openSetting, openTab } from "./screens/navigation"
 import { selectReport, shareReport } from "./screens/reports"
-import { getFigure, showYesterday } from "./screens/today"
+import { showYesterday } from "./screens/today"
 import { createSettledBill, createUnpaidBill } from "./support/bills"
 import { expect, test } from "./support/fixtures"
 

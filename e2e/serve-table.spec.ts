@@ -1,4 +1,5 @@
-import { addPayment, generateBillOnScreen, getAmountRow, settleBillOnScreen } from "./screens/bill"
+import { addPayment, generateBillOnScreen, settleBillOnScreen } from "./screens/bill"
+import { getFigure } from "./screens/figures"
 import { getTableTile, openTable } from "./screens/floor"
 import { getKotCard } from "./screens/kitchen"
 import { goBack } from "./screens/navigation"
@@ -31,9 +32,9 @@ test("a waiter, the kitchen and the counter serve one table", async ({ openDevic
     await openTable(counter.page, "T1")
     await openBill(counter.page)
     await generateBillOnScreen(counter.page)
-    await expect(getAmountRow(counter.page, "Subtotal ₹240.00")).toBeVisible()
-    await expect(getAmountRow(counter.page, "Tax 5% ₹12.00")).toBeVisible()
-    await expect(getAmountRow(counter.page, "Total ₹252.00")).toBeVisible()
+    await expect(getFigure(counter.page, "Subtotal ₹240.00")).toBeVisible()
+    await expect(getFigure(counter.page, "Tax 5% ₹12.00")).toBeVisible()
+    await expect(getFigure(counter.page, "Total ₹252.00")).toBeVisible()
     await expect(getTableTile(waiter.page, "T1")).toContainText("Billed")
     await expect
       .poll(() => listTicketTexts(printers.counter))
@@ -43,7 +44,7 @@ test("a waiter, the kitchen and the counter serve one table", async ({ openDevic
   await test.step("the counter takes UPI and cash", async () => {
     await addPayment(counter.page, "UPI", "200")
     await addPayment(counter.page, "Cash", "100")
-    await expect(getAmountRow(counter.page, "Change to give ₹48.00")).toBeVisible()
+    await expect(getFigure(counter.page, "Change to give ₹48.00")).toBeVisible()
     await settleBillOnScreen(counter.page)
   })
 

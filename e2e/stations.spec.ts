@@ -16,10 +16,12 @@ test("one Send reaches each station's printer and board", async ({
 
   async function createStation(name: string, itemName: string) {
     const station = await getData(api.POST("/stations", { body: { name } }))
-    await api.PATCH("/categories/{category_id}", {
-      params: { path: { category_id: outlet.getItem(itemName).categoryId } },
-      body: { stationId: station.id },
-    })
+    await getData(
+      api.PATCH("/categories/{category_id}", {
+        params: { path: { category_id: outlet.getItem(itemName).categoryId } },
+        body: { stationId: station.id },
+      }),
+    )
     return station
   }
 

@@ -4,14 +4,8 @@ import { sendKot } from "../dev/api/orders"
 import { addPayment, generateBillOnScreen, settleBillOnScreen } from "./screens/bill"
 import { getTableTile, openTable } from "./screens/floor"
 import { getKotCard } from "./screens/kitchen"
-import { confirmDialog } from "./screens/navigation"
-import {
-  chooseTable,
-  getOrderSummary,
-  increaseQuantity,
-  openBill,
-  selectOrderAction,
-} from "./screens/order"
+import { confirmDialog, selectOverflowAction } from "./screens/navigation"
+import { chooseTable, getOrderSummary, increaseQuantity, openBill } from "./screens/order"
 import { expect, test } from "./support/fixtures"
 import { listKots } from "./support/kots"
 
@@ -33,7 +27,7 @@ test("the board shows a moved order's new table", async ({ openDevice }) => {
   const kitchen = await openDevice("kitchen")
   await openTable(page, "T1")
 
-  await selectOrderAction(page, "Move to table")
+  await selectOverflowAction(page, "Move to table")
   await chooseTable(page, "T2")
 
   await expect(page.getByRole("heading", { name: "Table T2" })).toBeVisible()
@@ -47,7 +41,7 @@ test("merged tables keep their lines sent without a new KOT", async ({ openDevic
   const { page } = await openDevice("waiter")
   await openTable(page, "T1")
 
-  await selectOrderAction(page, "Move to table")
+  await selectOverflowAction(page, "Move to table")
   await chooseTable(page, "T2")
   await confirmDialog(page, "Merge")
 
@@ -60,7 +54,7 @@ test("the board shows where part of a line moved", async ({ openDevice }) => {
   const kitchen = await openDevice("kitchen")
   await openTable(page, "T1")
 
-  await selectOrderAction(page, "Move items")
+  await selectOverflowAction(page, "Move items")
   await increaseQuantity(page.getByRole("dialog"), "Butter Naan")
   await page.getByRole("button", { name: "Move 1 item" }).click()
   await chooseTable(page, "T3")
@@ -72,7 +66,7 @@ test("the board shows where part of a line moved", async ({ openDevice }) => {
 test("a split table is free only when both parts are settled", async ({ openDevice }) => {
   const { page } = await openDevice("counter")
   await openTable(page, "T1")
-  await selectOrderAction(page, "Split bill by items")
+  await selectOverflowAction(page, "Split bill by items")
   await increaseQuantity(page.getByRole("dialog"), "Butter Naan")
   await page.getByRole("button", { name: "Split off 1 item" }).click()
   await expect(page.getByRole("radio", { name: "Part 2 · ₹60" })).toBeChecked()

@@ -1,14 +1,9 @@
-import {
-  addPayment,
-  getAmountRow,
-  getSettleButton,
-  openBillMenu,
-  settleBillOnScreen,
-} from "../screens/bill"
+import { addPayment, getSettleButton, settleBillOnScreen } from "../screens/bill"
 import { getBillRows, openPastBill } from "../screens/bills"
+import { getFigure } from "../screens/figures"
 import { getTableTile, openTable } from "../screens/floor"
 import { addMenuItem } from "../screens/menu"
-import { openTab } from "../screens/navigation"
+import { openOverflowMenu, openTab } from "../screens/navigation"
 import { addItem, openBill, searchMenu } from "../screens/order"
 import { createSettledBill, createUnpaidBill, getBillPath } from "../support/bills"
 import { expect, test } from "../support/fixtures"
@@ -23,9 +18,9 @@ test("Acceptance check 2: two items at 120 with 5% tax total 252.00", async ({ o
   await addItem(page, "Veg Thali", 2)
   await openBill(page)
 
-  await expect(getAmountRow(page, "Subtotal ₹240.00")).toBeVisible()
-  await expect(getAmountRow(page, "Tax 5% ₹12.00")).toBeVisible()
-  await expect(getAmountRow(page, "Total ₹252.00")).toBeVisible()
+  await expect(getFigure(page, "Subtotal ₹240.00")).toBeVisible()
+  await expect(getFigure(page, "Tax 5% ₹12.00")).toBeVisible()
+  await expect(getFigure(page, "Total ₹252.00")).toBeVisible()
 })
 
 test("Acceptance check 7: 200 UPI and 100 cash give change 48 and free the table", async ({
@@ -38,7 +33,7 @@ test("Acceptance check 7: 200 UPI and 100 cash give change 48 and free the table
 
   await addPayment(page, "UPI", "200")
   await addPayment(page, "Cash", "100")
-  await expect(getAmountRow(page, "Change to give ₹48.00")).toBeVisible()
+  await expect(getFigure(page, "Change to give ₹48.00")).toBeVisible()
   await settleBillOnScreen(page)
 
   await expect(page.getByText("Give ₹48.00 change")).toBeVisible()
@@ -57,7 +52,7 @@ test("Acceptance check 8: payments below the total disable Settle", async ({
 
   await addPayment(page, "UPI", "200")
 
-  await expect(getAmountRow(page, "Still to pay ₹52.00")).toBeVisible()
+  await expect(getFigure(page, "Still to pay ₹52.00")).toBeVisible()
   await expect(getSettleButton(page)).toBeDisabled()
 })
 
@@ -70,7 +65,7 @@ test("Acceptance check 10: a waiter has no void action in Bills history", async 
 
   await openTab(page, "Bills")
   await openPastBill(page, 1)
-  await openBillMenu(page)
+  await openOverflowMenu(page)
 
   await expect(page.getByRole("menuitem")).toHaveText([/Reprint/, /Share PDF/])
 })

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test"
 
 import { sendKot } from "../../dev/api/orders"
-import { getAmountRow } from "../screens/bill"
+import { getFigure } from "../screens/figures"
 import { openTable } from "../screens/floor"
 import { getKotCard, tapCardAction } from "../screens/kitchen"
 import {
@@ -107,5 +107,5 @@ test("Acceptance check 11: a cancelled line prints a cancel KOT and leaves the s
     .poll(() => listTicketTexts(printers.kitchen))
     .toContainEqual(expect.stringMatching(/CANCEL.*Sweet Lassi.*Wrong drink/s))
   await openBill(page)
-  await expect(getAmountRow(page, "Subtotal ₹120.00")).toBeVisible()
+  await expect(getFigure(page, "Subtotal ₹120.00")).toBeVisible()
 })

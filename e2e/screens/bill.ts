@@ -2,11 +2,6 @@ import type { Locator, Page } from "@playwright/test"
 
 type ModeLabel = "UPI" | "Card" | "Cash"
 
-/** Locates a row such as "Total ₹252.00" on any billing screen. */
-export function getAmountRow(page: Page, text: string): Locator {
-  return page.getByRole("group", { name: text, exact: true })
-}
-
 export function getGenerateButton(page: Page): Locator {
   return page.getByRole("button", { name: /generate bill$/i })
 }
@@ -44,15 +39,6 @@ export async function addPayment(page: Page, mode: ModeLabel, amount?: string) {
 export async function settleBillOnScreen(page: Page) {
   await getSettleButton(page).click()
   await page.waitForURL((url) => !url.pathname.endsWith("/bill"))
-}
-
-export async function openBillMenu(page: Page) {
-  await page.getByRole("button", { name: "More actions" }).click()
-}
-
-export async function selectBillAction(page: Page, label: string) {
-  await openBillMenu(page)
-  await page.getByRole("menuitem", { name: label }).click()
 }
 
 export async function submitVoidReason(page: Page, reason: string) {

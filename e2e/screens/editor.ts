@@ -1,5 +1,7 @@
 import type { Locator, Page } from "@playwright/test"
 
+import { confirmDialog } from "./navigation"
+
 /** A list row, whose accessible name starts with its title. */
 export function getEditorRow(page: Page, title: string): Locator {
   return page.getByRole("button").filter({ has: page.getByText(title, { exact: true }) })
@@ -22,5 +24,5 @@ export async function deleteRecord(page: Page, title: string) {
     .getByRole("dialog")
     .getByRole("button", { name: /^Delete / })
     .click()
-  await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click()
+  await confirmDialog(page, "Delete")
 }

@@ -8,7 +8,3 @@ export function getTableTile(page: Page, label: string): Locator {
 export async function openTable(page: Page, label: string) {
   await getTableTile(page, label).click()
 }
-
-export async function startTakeaway(page: Page) {
-  await page.getByRole("button", { name: "Takeaway", exact: true }).click()
-}

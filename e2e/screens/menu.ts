@@ -14,11 +14,6 @@ export async function addStation(page: Page, name: string) {
   await saveSheet(page)
 }
 
-export async function selectMenuAction(page: Page, label: string) {
-  await page.getByRole("button", { name: "More actions" }).click()
-  await page.getByRole("menuitem", { name: label }).click()
-}
-
 export async function chooseMenuFile(page: Page, content: string | Buffer) {
   const fileChooser = page.waitForEvent("filechooser")
   await page.getByRole("button", { name: "Choose file" }).click()

@@ -14,6 +14,15 @@ export async function goBack(page: Page) {
   await page.getByRole("button", { name: "Back", exact: true }).click()
 }
 
+export async function openOverflowMenu(page: Page) {
+  await page.getByRole("button", { name: "More actions" }).click()
+}
+
+export async function selectOverflowAction(page: Page, label: string) {
+  await openOverflowMenu(page)
+  await page.getByRole("menuitem", { name: label }).click()
+}
+
 export async function confirmDialog(page: Page, label: string) {
   await page.getByRole("alertdialog").getByRole("button", { name: label, exact: true }).click()
 }

@@ -64,11 +64,6 @@ export async function cancelSentLine(page: Page, itemName: string, reason: strin
   await page.getByRole("button", { name: "Cancel line", exact: true }).click()
 }
 
-export async function selectOrderAction(page: Page, label: string) {
-  await page.getByRole("button", { name: "More actions" }).click()
-  await page.getByRole("menuitem", { name: label }).click()
-}
-
 export async function chooseTable(page: Page, label: string) {
   await page
     .getByRole("dialog")

@@ -3,15 +3,15 @@ import { sendKot } from "../../dev/api/orders"
 import {
   addPayment,
   generateBillOnScreen,
-  getAmountRow,
   getGenerateButton,
   saveCustomer,
-  selectBillAction,
   settleBillOnScreen,
   submitDiscount,
   submitVoidReason,
 } from "../screens/bill"
 import { getBillRows, openPastBill, selectBillFilter } from "../screens/bills"
+import { getFigure } from "../screens/figures"
+import { selectOverflowAction } from "../screens/navigation"
 import {
   createSettledBill,
   createUnpaidBill,
@@ -57,7 +57,7 @@ test("bill and payment", async ({ outlet, openDevice }) => {
   await page.getByRole("button", { name: "Done" }).click()
   await addPayment(page, "Cash")
   await page.getByRole("button", { name: "₹100" }).click()
-  await expect(getAmountRow(page, "Change to give ₹48.00")).toBeVisible()
+  await expect(getFigure(page, "Change to give ₹48.00")).toBeVisible()
   await captureScreen(page, "bill", { dark: true })
 
   await settleBillOnScreen(page)
@@ -136,7 +136,7 @@ test("past bill", async ({ outlet, openDevice }) => {
   await expect(page.getByRole("dialog")).toBeHidden()
   await captureScreen(page, "past-bill")
 
-  await selectBillAction(page, "Void bill")
+  await selectOverflowAction(page, "Void bill")
   await captureScreen(page, "past-bill-void-reason")
 
   await submitVoidReason(page, "Guest complaint")

@@ -53,7 +53,7 @@ test("a deleted table with long text, offline", async ({ outlet, openDevice }) =
   await addNote(page, "Paneer Tikka", "No onion or garlic, and bring it before the other dishes")
   await sendKotOnScreen(page)
   await addItem(page, "Masala Dosa")
-  await api.DELETE("/tables/{table_id}", { params: { path: { table_id: table.id } } })
+  await getData(api.DELETE("/tables/{table_id}", { params: { path: { table_id: table.id } } }))
   await waiter.setNetwork("online")
   await expect(page.getByRole("link", { name: "1 change needs attention" })).toBeVisible()
   await waiter.setNetwork("offline")

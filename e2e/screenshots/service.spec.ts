@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto"
 
+import { getData } from "../../dev/api/api-client"
 import { createMenu } from "../../dev/api/menu"
 import { generateBill, sendKot } from "../../dev/api/orders"
 import { getTableTile, openTable } from "../screens/floor"
 import { getKotCard, selectBoardView } from "../screens/kitchen"
-import { goBack, openTab } from "../screens/navigation"
+import { goBack, openTab, selectOverflowAction } from "../screens/navigation"
 import {
   addItem,
   addNote,
@@ -12,7 +13,6 @@ import {
   getAddButton,
   increaseQuantity,
   searchMenu,
-  selectOrderAction,
   sendKotOnScreen,
   toggleOrderLines,
 } from "../screens/order"
@@ -88,14 +88,14 @@ test.describe("a busy evening", () => {
   test("move and split", async ({ openDevice }) => {
     const { page } = await openDevice("counter")
     await openTable(page, "T1")
-    await selectOrderAction(page, "Split bill by items")
+    await selectOverflowAction(page, "Split bill by items")
     await increaseQuantity(page.getByRole("dialog"), "Masala Papad")
     await captureScreen(page, "order-split")
     await page.getByRole("button", { name: "Split off 1 item" }).click()
     await expect(page.getByRole("radio", { name: "Part 2" })).toBeChecked()
     await captureScreen(page, "order-parts")
 
-    await selectOrderAction(page, "Move to table")
+    await selectOverflowAction(page, "Move to table")
     await captureScreen(page, "order-move")
     await chooseTable(page, "T3")
     await captureScreen(page, "order-merge")
@@ -119,21 +119,27 @@ test("long names, a cancellation and a failed print", async ({ openDevice, outle
   const item = outlet.getItem("Butter Chicken")
   const table = outlet.getTable("T1")
   await printers.kitchen.setFaults({ isOutOfPaper: true })
-  await api.PATCH("/menu-items/{item_id}", {
-    params: { path: { item_id: item.id } },
-    body: { name: LONG_ITEM_NAME, price: "12450.50" },
-  })
-  await api.PATCH("/tables/{table_id}", {
-    params: { path: { table_id: table.id } },
-    body: { label: "Rooftop Family Cabin 12", section: "Rooftop" },
-  })
+  await getData(
+    api.PATCH("/menu-items/{item_id}", {
+      params: { path: { item_id: item.id } },
+      body: { name: LONG_ITEM_NAME, price: "12450.50" },
+    }),
+  )
+  await getData(
+    api.PATCH("/tables/{table_id}", {
+      params: { path: { table_id: table.id } },
+      body: { label: "Rooftop Family Cabin 12", section: "Rooftop" },
+    }),
+  )
   const kot = await sendKot(api, table, [
     { item, qty: 3, note: "One portion without cashews, allergy" },
   ])
-  await api.POST("/orders/{order_id}/lines/{line_id}/cancel", {
-    params: { path: { order_id: kot.orderId, line_id: kot.lines[0]!.id } },
-    body: { kotId: randomUUID(), qty: 1, reason: "Guest changed their mind" },
-  })
+  await getData(
+    api.POST("/orders/{order_id}/lines/{line_id}/cancel", {
+      params: { path: { order_id: kot.orderId, line_id: kot.lines[0]!.id } },
+      body: { kotId: randomUUID(), qty: 1, reason: "Guest changed their mind" },
+    }),
+  )
 
   const { page } = await openDevice("owner", { path: "/kitchen" })
   await expect(getKotCard(page, 1)).toContainText("Print failed")

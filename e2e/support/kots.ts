@@ -10,7 +10,9 @@ export async function listKots(api: ApiClient): Promise<Kot[]> {
 }
 
 export async function setKotStatus(api: ApiClient, kot: Kot, status: KotStatus) {
-  await api.PATCH("/kots/{kot_id}", { params: { path: { kot_id: kot.id } }, body: { status } })
+  await getData(
+    api.PATCH("/kots/{kot_id}", { params: { path: { kot_id: kot.id } }, body: { status } }),
+  )
 }
 
 /** Delivers a KOT that a waiter sent offline `ageMinutes` ago. */
