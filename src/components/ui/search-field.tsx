@@ -29,7 +29,9 @@ export function SearchField({ placeholder, value, onChangeText, onFocus }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 rounded-xl border border-border bg-card px-11 font-normal text-[16px] text-foreground"
+        className="min-h-12 rounded-xl border border-border bg-card px-11 font-normal text-[16px]"
+        // Tailwind's base styles would override a color class while the field is empty.
+        style={{ color: colors.foreground }}
       />
       <View className="pointer-events-none absolute left-3.5">
         <Icon name="search" color="muted" />
