@@ -1,4 +1,4 @@
-import { act, render } from "@testing-library/react-native"
+import { render } from "@testing-library/react-native"
 import { ExpoRoot, usePathname } from "expo-router"
 import { getMockContext } from "expo-router/testing-library"
 import type { PropsWithChildren, ReactElement } from "react"
@@ -8,6 +8,7 @@ import { ToastHost } from "@/components/ui/toast-host"
 import { AppProviders } from "@/providers/app-providers"
 import { ThemeProvider } from "@/providers/theme-provider"
 import type { Services } from "@/services/create-services"
+import { flushPromises } from "@test/user-actions"
 
 type RenderableDevice = { adapters: Adapters; services: Services }
 
@@ -33,7 +34,7 @@ async function renderRoutes(
       <ExpoRoot context={getMockContext(routes)} location={path} wrapper={PathnameRecorder} />
     </AppProviders>,
   )
-  await act(async () => {})
+  await flushPromises()
 }
 
 /** Renders the app's real routes and providers on a device from `@test/device`. */

@@ -1,4 +1,9 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native"
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
+
+/** An async act() would end with a turn of the event loop, in which updates are outside act(). */
+export function flushPromises(): Promise<void> {
+  return waitFor(() => {})
+}
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole("button", { name }))
@@ -10,6 +15,6 @@ export async function selectRadio(name: string | RegExp): Promise<void> {
 
 /** Replaces the text of the field that has this label. */
 export async function enterText(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label)
-  await act(async () => fireEvent.changeText(field, text))
+  fireEvent.changeText(await screen.findByLabelText(label), text)
+  await flushPromises()
 }
