@@ -3,11 +3,12 @@ from pathlib import Path
 
 from apiflask import APIFlask
 from jwt import Key
+from sqlalchemy import event
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from parchi import limits
 from parchi.config import Settings, load_settings
-from parchi.database import build_engine_options
+from parchi.database import build_engine_options, register_uuid_parser
 from parchi.error_handlers import register_error_handlers
 from parchi.extensions import db, jwt, limiter, mail
 from parchi.logs import register_request_logging
@@ -58,6 +59,8 @@ def create_server(settings: Settings | None = None) -> APIFlask:
     register_error_handlers(app)
     app.before_request(receive_body)
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", register_uuid_parser)
     jwt.init_app(app)
     mail.init_app(app)
     limiter.init_app(app)

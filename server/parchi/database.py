@@ -1,15 +1,20 @@
 """PostgreSQL connection settings. Their timeouts turn an unreachable server into an error."""
 
 from typing import Any
+from uuid import UUID
 
 from psycogreen.gevent import gevent_wait_callback
 from psycopg2 import OperationalError
 from psycopg2.extensions import connection as DriverConnection  # noqa: N812
+from psycopg2.extensions import new_type, register_type
+from pydantic import TypeAdapter
+from pydantic_core import from_json, to_json
 
 from parchi.extensions import db
 
 POOL_TIMEOUT_SECONDS = 10
 RESPONSE_TIMEOUT_SECONDS = 20
+UUID_TYPE_OID = 2950
 
 
 def build_engine_options(pool_size: int) -> dict[str, Any]:
@@ -20,6 +25,9 @@ def build_engine_options(pool_size: int) -> dict[str, Any]:
         "pool_use_lifo": True,
         # Without it, updating many rows takes one round trip for each.
         "executemany_mode": "values_plus_batch",
+        # These are faster than the json module, and also write Pydantic models.
+        "json_serializer": lambda value: to_json(value).decode(),
+        "json_deserializer": from_json,
         # Keeps users' data out of logged exceptions.
         "hide_parameters": True,
         "connect_args": {
@@ -28,6 +36,12 @@ def build_engine_options(pool_size: int) -> dict[str, Any]:
             "tcp_user_timeout": 5_000,
         },
     }
+
+
+def register_uuid_parser(connection: DriverConnection, _pool_entry: object) -> None:
+    """Parse UUID columns with Pydantic, which is faster than the uuid module."""
+    parse_uuid = TypeAdapter[UUID | None](UUID | None).validator.validate_python
+    register_type(new_type((UUID_TYPE_OID,), "UUID", lambda text, _: parse_uuid(text)), connection)
 
 
 def begin_consistent_read() -> None:

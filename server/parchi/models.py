@@ -70,8 +70,5 @@ class JsonDocument(TypeDecorator[ValueT]):
         self.value_type = value_type
         self.adapter = TypeAdapter(value_type)
 
-    def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
-        return self.adapter.dump_python(value, mode="json")
-
     def process_result_value(self, value: Any, dialect: Dialect) -> ValueT | None:
         return None if value is None else self.adapter.validate_python(value)

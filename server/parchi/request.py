@@ -5,7 +5,7 @@ from typing import Any
 
 from flask import Request, request
 from flask.json.provider import DefaultJSONProvider
-from pydantic_core import from_json
+from pydantic_core import from_json, to_json
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from parchi.error_codes import ErrorCode
@@ -16,7 +16,8 @@ IDEMPOTENCY_KEY_PATTERN = re.compile(r"[!-~]{1,128}")
 
 
 class StrictJsonProvider(DefaultJSONProvider):
-    sort_keys = False
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return to_json(obj).decode()
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         """Reject NaN, unpaired surrogates and nesting beyond 200 levels, which `json` accepts."""

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import (
@@ -33,6 +33,11 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
     )
+
+    @classmethod
+    def from_record(cls, record: object) -> Self:
+        """Read `record` by field name. This skips a failed lookup of each alias."""
+        return cls.model_validate(record, by_alias=False, by_name=True)
 
 
 class PatchRequest(ApiModel):

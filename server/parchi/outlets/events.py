@@ -23,7 +23,7 @@ class PendingEvent:
     def serialize(self) -> StoredEvent:
         return {
             "type": self.event_type,
-            "record": self.schema.model_validate(self.record).model_dump(mode="json"),
+            "record": self.schema.from_record(self.record).model_dump(mode="json"),
             "roles": list(self.roles),
             "member_id": str(self.member_id) if self.member_id else None,
         }

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, cast, func, literal, select
 
 from parchi.billing.queries import list_live_bills
 from parchi.clock import get_current_time
@@ -48,7 +48,9 @@ EVENT_PAGE_QUERY = (
     .where(NEXT_WRITES.c.preceding_bytes < MAX_PAGE_BYTES)
     .order_by(NEXT_WRITES.c.cursor)
 )
-MENU_ITEM_ROWS_QUERY = select_menu_items().with_only_columns(MenuItem.__table__)
+MENU_ITEM_ROWS_QUERY = select_menu_items().with_only_columns(
+    MenuItem.__table__, literal(MenuItem.record_type).label("record_type")
+)
 
 
 def build_snapshot() -> SnapshotResponse:
@@ -67,13 +69,14 @@ def build_snapshot() -> SnapshotResponse:
         "kots": list_live_kots(),
         "bills": list_live_bills() if member.role in SERVICE_ROLES else [],
     }
-    return SnapshotResponse.model_validate(dict(build_position(outlet, outlet.cursor)) | records)
+    return SnapshotResponse.from_record(dict(build_position(outlet, outlet.cursor)) | records)
 
 
 def list_menu_item_fields() -> list[dict[str, Any]]:
     """Items are most of a snapshot, and plain rows take half the time of ORM instances."""
-    rows = db.session.connection().execute(MENU_ITEM_ROWS_QUERY).all()
-    return [row._asdict() | {"record_type": MenuItem.record_type} for row in rows]
+    result = db.session.connection().execute(MENU_ITEM_ROWS_QUERY)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def build_event_page(since: int, epoch: UUID | None) -> dict[str, Any]:
