@@ -20,7 +20,7 @@ export default function KitchenScreen() {
   const { station, stationId, isMuted, setIsMuted } = useKitchenSettings()
   const kots = useOutletStore(selectKotViews).filter((kot) => isKotOnBoard(kot, stationId))
   const [readyKots, activeKots] = partition(kots, (kot) => kot.status === "ready")
-  const subtitleParts = [station?.name, formatCount(activeKots.length, "ticket"), "oldest first"]
+  const ticketCount = formatCount(activeKots.length, "ticket")
   useFocusEffect(useCallback(() => wakeLock.keepScreenAwake(), [wakeLock]))
 
   function toggleSound() {
@@ -32,7 +32,7 @@ export default function KitchenScreen() {
   return (
     <Screen
       title="Kitchen"
-      subtitle={subtitleParts.filter(Boolean).join(" · ")}
+      subtitle={station ? `${station.name} · ${ticketCount}` : `${ticketCount} to cook`}
       isScrollable={false}
       actions={
         <>
