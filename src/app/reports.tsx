@@ -36,19 +36,19 @@ export default function ReportsScreen() {
       subtitle={formatDateRange(range)}
       isScrollable={false}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={preset?.label ?? "Dates"}
             accessibilityLabel={`Choose dates: ${preset?.label ?? formatDateRange(range)}`}
             icon="calendar-outline"
             variant="outlined"
-            className="flex-1"
+            className="grow"
             onPress={() => setIsPickingRange(true)}
           />
           <Button
             label="Share CSV"
             icon="share-outline"
-            className="flex-1"
+            className="grow"
             isLoading={share.isPending}
             isDisabled={share.isDisabled}
             onPress={share.run}

@@ -54,18 +54,18 @@ export default function TodayScreen() {
       <QueryResult query={query} skeleton={<SalesSummarySkeleton />}>
         {(summary) => <SalesSummary key={date} summary={summary} isPastDate={pastDate !== null} />}
       </QueryResult>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           label="Reports"
           icon="bar-chart-outline"
           variant="outlined"
-          className="flex-1"
+          className="grow"
           onPress={() => router.push("/reports")}
         />
         <Button
           label="Day close"
           icon="cash-outline"
-          className="flex-1"
+          className="grow"
           onPress={() => router.push("/day-close")}
         />
       </View>

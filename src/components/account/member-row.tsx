@@ -24,7 +24,7 @@ export function MemberRow({ member, description = member.email, onPress }: Membe
         </Text>
       </View>
       <View className="flex-1">
-        <Text numberOfLines={1} className="font-semibold">
+        <Text numberOfLines={2} className="font-semibold">
           {member.displayName}
         </Text>
         <Text numberOfLines={1} className="text-sm text-muted">

@@ -10,14 +10,14 @@ export function BillCopyButtons({ bill }: BillCopyButtonsProps) {
   const { hasCounterPrinter, reprint, sharePdf } = useBillCopies(bill)
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="outlined"
         icon="share-outline"
         label="Share PDF"
         isLoading={sharePdf.isPending}
         onPress={sharePdf.run}
-        className="flex-1"
+        className="grow"
       />
       {hasCounterPrinter && (
         <Button
@@ -26,7 +26,7 @@ export function BillCopyButtons({ bill }: BillCopyButtonsProps) {
           isLoading={reprint.isPending}
           isDisabled={reprint.isDisabled}
           onPress={reprint.run}
-          className="flex-1"
+          className="grow"
         />
       )}
     </View>

@@ -52,6 +52,7 @@ export function PaymentRow({
           isLabelHidden
           currency={currency}
           onFocus={onFocus}
+          maxFontSizeMultiplier={1.2}
           className="w-36"
         />
         <IconButton

@@ -33,12 +33,12 @@ export function DaySummarySheet({ dayClose, onClose }: DaySummarySheetProps) {
       subtitle={`Closed by ${summary.closedByName} · ${formatDateTime(dayClose.closedAt, summary.utcOffsetMinutes)}`}
       onClose={onClose}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label="Share PDF"
             icon="share-outline"
             variant="outlined"
-            className="flex-1"
+            className="grow"
             isLoading={share.isPending}
             onPress={share.run}
           />
@@ -46,7 +46,7 @@ export function DaySummarySheet({ dayClose, onClose }: DaySummarySheetProps) {
             <Button
               label="Print"
               icon="print-outline"
-              className="flex-1"
+              className="grow"
               isLoading={print.isPending}
               onPress={() => print.run(dayClose)}
             />

@@ -28,6 +28,7 @@ export function ImportGuide() {
               {cells.map((cell, columnIndex) => (
                 <Text
                   key={columnIndex}
+                  maxFontSizeMultiplier={1.2}
                   className={`text-sm ${COLUMN_CLASS_NAMES[columnIndex]} ${rowIndex === 0 ? "font-semibold" : ""}`}
                 >
                   {cell}

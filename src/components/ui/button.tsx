@@ -1,10 +1,13 @@
 import { StyleSheet, View } from "react-native"
 import { Button as PaperButton } from "react-native-paper"
 
-import type { IconName } from "@/components/ui/icon"
+import { Icon, type IconName } from "@/components/ui/icon"
 import { useDoubleTapGuard } from "@/hooks/use-double-tap-guard"
 import { useThemeColors } from "@/hooks/use-theme-colors"
 import { type ColorToken, CORNER_RADIUS, FONT_FAMILIES, TOUCH_TARGET_SIZE } from "@/lib/theme"
+
+// Paper truncates a label instead of wrapping it.
+const MAX_FONT_SCALE = 1.3
 
 type ButtonVariant = "primary" | "secondary" | "outlined" | "text" | "danger" | "danger-text"
 
@@ -52,7 +55,9 @@ export function Button({
     <View className={className}>
       <PaperButton
         mode={background ? "contained" : "text"}
-        icon={icon}
+        compact
+        icon={icon && (() => <Icon name={icon} color={isDisabled ? "muted" : labelColor} />)}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         loading={isLoading}
         disabled={isDisabled || isLoading}
         onPress={handlePress}
@@ -63,7 +68,10 @@ export function Button({
           { borderRadius: isRound ? TOUCH_TARGET_SIZE : CORNER_RADIUS },
           border && { borderWidth: 1, borderColor: colors[isDisabled ? "border" : border] },
         ]}
-        contentStyle={[styles.content, border && styles.borderedContent]}
+        contentStyle={{
+          minHeight: border ? TOUCH_TARGET_SIZE : TOUCH_TARGET_SIZE + 2,
+          paddingHorizontal: background || border ? 8 : 4,
+        }}
         labelStyle={styles.label}
       >
         {label}
@@ -73,7 +81,5 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: TOUCH_TARGET_SIZE + 2 },
-  borderedContent: { minHeight: TOUCH_TARGET_SIZE },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22, flexShrink: 1 },
 })

@@ -65,6 +65,7 @@ export function ConfirmDialog({
             <Button
               variant={isDestructive ? "danger" : "primary"}
               label={confirmLabel}
+              className="min-w-24"
               isLoading={action?.isPending}
               isDisabled={action?.isDisabled}
               onPress={onConfirm}

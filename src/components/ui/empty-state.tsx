@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
         {title}
       </Text>
       {message !== undefined && <Text className="max-w-xs text-center text-muted">{message}</Text>}
-      {action && <Button className="mt-3" {...action} />}
+      {action && <Button className="mt-3 min-w-36" {...action} />}
       {children}
     </View>
   )

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, subtitle, actions, hasBackButton }: Screen
           <Text
             role="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.3}
             className="font-bold text-2xl"
           >
             {title}

@@ -33,11 +33,7 @@ export function SettingsRow({
         <Text numberOfLines={2} className="font-semibold">
           {title}
         </Text>
-        {description !== undefined && (
-          <Text numberOfLines={2} className="text-sm text-muted">
-            {description}
-          </Text>
-        )}
+        {description !== undefined && <Text className="text-sm text-muted">{description}</Text>}
       </View>
       {trailing}
     </>
