@@ -20,7 +20,6 @@ test("late KOTs", async ({ outlet, openDevice }) => {
   await disconnectOnFloor(waiter)
   await sendFromTable(page, "T1", "Butter Chicken", "Butter Naan")
   await sendFromTable(page, "T2", "Masala Chai")
-  await captureScreen(page, "floor-with-queued-kots")
 
   await settleBill(api, await generateBill(api, settledKot.orderId), "upi")
   await generateBill(api, billedKot.orderId)
