@@ -1,5 +1,6 @@
 """PostgreSQL connection settings. Their timeouts turn an unreachable server into an error."""
 
+from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from psycopg2.extensions import connection as DriverConnection  # noqa: N812
 from psycopg2.extensions import new_type, register_type
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
+from sqlalchemy.exc import DBAPIError
 
 from parchi.extensions import db
 
@@ -47,6 +49,12 @@ def register_uuid_parser(connection: DriverConnection, _pool_entry: object) -> N
 def begin_consistent_read() -> None:
     """Start a transaction whose queries all see one moment. Call it before the first query."""
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
+def roll_back_request(_error: BaseException | None) -> None:
+    """End the request's transaction. A lost connection must not turn its response into a 500."""
+    with suppress(DBAPIError):
+        db.session.rollback()
 
 
 def wait_for_response(connection: DriverConnection) -> None:

@@ -3,9 +3,12 @@ from contextlib import closing
 
 import psycopg2
 import pytest
+from flask import request_finished
 from psycopg2.extensions import set_wait_callback
+from sqlalchemy import func, select
 
 from parchi import database
+from parchi.extensions import db
 from tests.support.accounts import create_email
 from tests.support.client import build_line, create_id
 from tests.support.network import LOOPBACK_HOST, wait_until
@@ -117,3 +120,15 @@ def test_unresponsive_postgres_times_out(monkeypatch, request):
         pytest.raises(psycopg2.OperationalError, match="did not answer"),
     ):
         psycopg2.connect(host=LOOPBACK_HOST, port=listener.getsockname()[1])
+
+
+def test_connection_lost_before_rollback_keeps_response(app, owner):
+    def terminate_connection(_sender, **_arguments):
+        process_id = db.session.scalar(select(func.pg_backend_pid()))
+        with db.engine.connect() as connection:
+            connection.execute(select(func.pg_terminate_backend(process_id, 5000)))
+
+    with request_finished.connected_to(terminate_connection, app):
+        response = owner.get("/tables")
+
+    assert response.status_code == 200
