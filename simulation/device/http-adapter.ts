@@ -6,6 +6,9 @@ import noop from "lodash/noop"
 import type { AppProcess } from "./app-process"
 
 const FAULT_PERCENT = 7
+/** Bills, payments and transfers are a small share of the requests, so more of them get a fault. */
+const RARE_REQUEST_FAULT_PERCENT = 50
+const RARE_REQUEST_PATTERN = /\/(bill|payments|move|move-lines|split)$/
 const MAX_DELAY_MS = 500
 const MAX_LATE_DELIVERY_DELAY_MS = 5_000
 
@@ -60,9 +63,9 @@ export function createHttpAdapter(app: AppProcess): AxiosAdapter {
     },
   }
 
-  function chooseDelivery(): AxiosAdapter {
-    const isFaulty =
-      environment.areRequestFaultsEnabled && random.bool({ likelihood: FAULT_PERCENT })
+  function chooseDelivery({ url = "" }: InternalAxiosRequestConfig): AxiosAdapter {
+    const likelihood = RARE_REQUEST_PATTERN.test(url) ? RARE_REQUEST_FAULT_PERCENT : FAULT_PERCENT
+    const isFaulty = environment.areRequestFaultsEnabled && random.bool({ likelihood })
     if (!isFaulty) return deliverRequest
     const [name, deliverWithFault] = random.pickone(Object.entries(faults))
     recorder.countEvent(deviceName, "faults", name)
@@ -76,7 +79,7 @@ export function createHttpAdapter(app: AppProcess): AxiosAdapter {
   return async (request) => {
     await app.passCheckpoint("request")
     checkServerReachable()
-    const sendRequest = chooseDelivery()
+    const sendRequest = chooseDelivery(request)
     const response = await sendRequest(request).finally(() => app.passCheckpoint("response"))
     checkServerReachable()
     return response

@@ -5,7 +5,7 @@ import { findWrongNumbers } from "./numbers"
 import * as orders from "./orders"
 import * as printing from "./printing"
 
-export type Violation = { invariant: string; detail: string }
+type Violation = { invariant: string; detail: string }
 
 /** Each function yields one description for each violation of its invariant. */
 const INVARIANTS: Record<string, (evidence: Evidence) => Iterable<string>> = {
