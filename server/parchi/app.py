@@ -3,12 +3,11 @@ from pathlib import Path
 
 from apiflask import APIFlask
 from jwt import Key
-from sqlalchemy import event
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from parchi import limits
 from parchi.config import Settings, load_settings
-from parchi.database import build_engine_options, register_uuid_parser, roll_back_request
+from parchi.database import build_engine_options, init_database
 from parchi.error_handlers import register_error_handlers
 from parchi.extensions import db, jwt, limiter, mail
 from parchi.logs import register_request_logging
@@ -58,10 +57,7 @@ def create_server(settings: Settings | None = None) -> APIFlask:
     register_request_logging(app)
     register_error_handlers(app)
     app.before_request(receive_body)
-    app.teardown_request(roll_back_request)
-    db.init_app(app)
-    with app.app_context():
-        event.listen(db.engine, "connect", register_uuid_parser)
+    init_database(app)
     jwt.init_app(app)
     mail.init_app(app)
     limiter.init_app(app)

@@ -4,12 +4,14 @@ from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
+from flask import Flask
 from psycogreen.gevent import gevent_wait_callback
 from psycopg2 import OperationalError
 from psycopg2.extensions import connection as DriverConnection  # noqa: N812
 from psycopg2.extensions import new_type, register_type
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
+from sqlalchemy import event
 from sqlalchemy.exc import DBAPIError
 
 from parchi.extensions import db
@@ -40,6 +42,14 @@ def build_engine_options(pool_size: int) -> dict[str, Any]:
     }
 
 
+def init_database(app: Flask) -> None:
+    db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes Flask-SQLAlchemy's.
+    app.teardown_appcontext(close_session)
+    with app.app_context():
+        event.listen(db.engine, "connect", register_uuid_parser)
+
+
 def register_uuid_parser(connection: DriverConnection, _pool_entry: object) -> None:
     """Parse UUID columns with Pydantic, which is faster than the uuid module."""
     parse_uuid = TypeAdapter[UUID | None](UUID | None).validator.validate_python
@@ -51,10 +61,10 @@ def begin_consistent_read() -> None:
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
-def roll_back_request(_error: BaseException | None) -> None:
+def close_session(_error: BaseException | None) -> None:
     """End the request's transaction. A lost connection must not turn its response into a 500."""
     with suppress(DBAPIError):
-        db.session.rollback()
+        db.session.close()
 
 
 def wait_for_response(connection: DriverConnection) -> None:
