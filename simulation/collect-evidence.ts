@@ -8,6 +8,7 @@ import type { Device } from "./device/device"
 import type { DeviceEvidence, Evidence } from "./invariants/evidence"
 import type { Journal } from "./journal"
 import { readTicket } from "./paper"
+import type { Recorder } from "./recorder"
 import type { Restaurant } from "./restaurant"
 
 type Snapshot = Schemas["SnapshotResponse"]
@@ -31,7 +32,11 @@ async function fetchOrders(owner: Device, snapshot: Snapshot): Promise<Order[]> 
 }
 
 /** A night is shorter than the life of a settled bill, so the snapshot has every KOT and bill. */
-export async function collectEvidence(restaurant: Restaurant, journal: Journal): Promise<Evidence> {
+export async function collectEvidence(
+  restaurant: Restaurant,
+  journal: Journal,
+  { writeResponses }: Recorder,
+): Promise<Evidence> {
   const snapshot = await fetchSnapshot(restaurant.owner)
   const devices: DeviceEvidence[] = []
   for (const device of restaurant.devices) {
@@ -40,6 +45,7 @@ export async function collectEvidence(restaurant: Restaurant, journal: Journal):
   }
   return {
     journal,
+    writeResponses,
     serverTime: Date.parse(snapshot.serverTime),
     printers: snapshot.printers,
     orders: await fetchOrders(restaurant.owner, snapshot),

@@ -32,7 +32,9 @@ export async function runNight(environment: Environment): Promise<Evidence> {
   try {
     await runService(environment, restaurant, journal)
     await waitForRecovery(restaurant)
-    return await serverLock.runExclusive(() => collectEvidence(restaurant, journal))
+    return await serverLock.runExclusive(() =>
+      collectEvidence(restaurant, journal, environment.recorder),
+    )
   } finally {
     for (const device of restaurant.devices) device.quitApp()
     for (const printer of restaurant.printers) {

@@ -25,10 +25,15 @@ export function createHttpAdapter(app: AppProcess): AxiosAdapter {
     const key = request.headers.get("Idempotency-Key")
     const summary = `${request.method} ${request.url} key=${key} body=${request.data}`
     recorder.recordTrace(deviceName, `request: ${summary}`)
+    const startTime = performance.now()
     const response = await sendOverHttp({ ...request, proxy: false, maxRedirects: 0 })
     const { status, data } = response
     recorder.recordTrace(deviceName, `status=${status} ${status < 400 ? "" : data} for ${summary}`)
     if (status === 500) recorder.recordUnexpectedError(deviceName, `status=500 for ${summary}`)
+    if (typeof key === "string") {
+      const endTime = performance.now()
+      recorder.writeResponses.push({ idempotencyKey: key, startTime, endTime, status, body: data })
+    }
     return response
   }
 

@@ -3,6 +3,7 @@ import type { SourceState } from "@/store/outlet-store"
 
 import { getTag, listEntryTags, type Journal } from "../journal"
 import type { PaperTicket } from "../paper"
+import type { WriteResponse } from "../recorder"
 
 export type DeviceEvidence = {
   name: string
@@ -14,6 +15,7 @@ export type DeviceEvidence = {
 /** What the users did, and what the paper, the server and the devices hold after recovery. */
 export type Evidence = {
   journal: Journal
+  writeResponses: WriteResponse[]
   tickets: PaperTicket[]
   serverTime: number
   printers: Printer[]

@@ -22,6 +22,8 @@ const DOSA_ROWS = ["2 x Masala Dosa", "Note: [1]"]
 const CANCEL_ROWS = ["CANCEL", "1 x Masala Dosa", "Note: [1]", "Reason: [2]"]
 const TEA_SEND = { deviceName: "waiter", tag: "[9]", qty: 1, note: "[9]", isConfirmed: true }
 const TEA_ENTRY = { write: { kind: "sendKot", lines: [{ note: "[9]" }] } } as QueueEntry
+const RESPONSE = { idempotencyKey: "key", startTime: 0, endTime: 1, status: 200, body: "settled" }
+const REPEATED_RESPONSE = { ...RESPONSE, startTime: 2, endTime: 3 }
 
 function buildTicket(rows: string[], { printerName = "Kitchen", isComplete = true } = {}) {
   return readTicket(printerName, { lines: rows, isComplete })
@@ -70,6 +72,7 @@ function buildNight() {
     } as Schemas["SnapshotResponse"],
   }
   const evidence: Evidence = {
+    writeResponses: [RESPONSE, REPEATED_RESPONSE],
     journal: {
       ...createJournal(),
       dishesByTag: { "[1]": dish },
@@ -194,6 +197,10 @@ const VIOLATING_CHANGES: Record<string, Record<string, Change>> = {
   "A confirmed settlement is stored, and confirmed once": {
     "a bill that is still unpaid": ({ bill }) => (bill.status = "unpaid"),
     "two confirmations": ({ journal }) => journal.settlements.push(...journal.settlements),
+  },
+  "A repeated write gets its first response": {
+    "a refusal after a success": ({ writeResponses }) =>
+      writeResponses.push({ ...REPEATED_RESPONSE, status: 409, body: "already settled" }),
   },
   "Each device equals the server's snapshot": {
     "a missing record": ({ device }) => (device.state.kots = {}),

@@ -4,6 +4,7 @@ import type { Evidence } from "./evidence"
 import { findWrongNumbers } from "./numbers"
 import * as orders from "./orders"
 import * as printing from "./printing"
+import { findChangedResponses } from "./repeats"
 
 type Violation = { invariant: string; detail: string }
 
@@ -15,6 +16,7 @@ const INVARIANTS: Record<string, (evidence: Evidence) => Iterable<string>> = {
   "A cancellation applies once, or is rejected or discarded": orders.findWrongCancellations,
   "Quantities add up through cancels, moves and splits": orders.findWrongQuantities,
   "A move or split applies at most once": orders.findRepeatedTransfers,
+  "A repeated write gets its first response": findChangedResponses,
   "KOT and bill numbers are unique and gapless": findWrongNumbers,
   "A KOT reached each of its printers or is visibly failed": printing.findUnprintedKots,
   "A bill printed or is visibly failed": printing.findUnprintedBills,
