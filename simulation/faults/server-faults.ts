@@ -1,9 +1,13 @@
 import path from "node:path"
+import { setTimeout as sleep } from "node:timers/promises"
 
 import { getServerExecutable } from "../../dev/paths"
 import { runCommand } from "../../dev/processes"
 import type { Environment } from "../environment"
 import { serverLock } from "../server-lock"
+
+/** Time for the pools to discard their broken connections before another night sets up. */
+const POOL_RECOVERY_MS = 1_000
 
 /** Gunicorn replaces the worker. */
 export function killApiWorker({ backend, random, recorder }: Environment): Promise<void> {
@@ -11,6 +15,7 @@ export function killApiWorker({ backend, random, recorder }: Environment): Promi
     const processId = random.pickone(await backend.apiProcess.listChildProcessIds())
     process.kill(processId, "SIGKILL")
     recorder.countEvent("server", "faults", "API worker killed")
+    await sleep(POOL_RECOVERY_MS)
   })
 }
 
@@ -24,5 +29,6 @@ export function dropDatabaseConnections({ backend, recorder }: Environment): Pro
     if (Number(connectionCount) > 0) {
       recorder.countEvent("server", "faults", "database connections dropped")
     }
+    await sleep(POOL_RECOVERY_MS)
   })
 }
