@@ -7,6 +7,7 @@ import { toDecimalString } from "@/lib/money"
 import type { Bill } from "@/lib/records"
 import { useAdapters } from "@/providers/adapters-provider"
 import { useServices } from "@/providers/services-provider"
+import { isLineUnsent } from "@/store/order-lines"
 import type { OrderView } from "@/store/views"
 
 export type Checkout = {
@@ -17,7 +18,7 @@ export type Checkout = {
 }
 
 export function hasUnsentLines(order: OrderView): boolean {
-  return order.lines.some((line) => line.state === "unsent")
+  return order.lines.some(isLineUnsent)
 }
 
 /** Sends unsent lines and generates the bill if the order has none, then optionally settles it. */

@@ -4,6 +4,7 @@ import { Card } from "@/components/ui/card"
 import { Divider } from "@/components/ui/divider"
 import { useOutlet } from "@/hooks/use-stores"
 import { toDecimalString } from "@/lib/money"
+import { listActiveLines } from "@/store/order-lines"
 import type { OrderView } from "@/store/views"
 
 type OrderSubtotalProps = { order: OrderView; isCollapsible: boolean }
@@ -11,14 +12,12 @@ type OrderSubtotalProps = { order: OrderView; isCollapsible: boolean }
 /** What this device knows of a bill until the server supplies its tax and total. */
 export function OrderSubtotal({ order, isCollapsible }: OrderSubtotalProps) {
   const { currency } = useOutlet()
-  const lines = order.lines
-    .filter((line) => line.state !== "cancelled")
-    .map(({ name, options, qty, unitPrice }) => ({
-      name,
-      optionNames: options.map((option) => option.name),
-      qty,
-      amount: toDecimalString(qty * unitPrice),
-    }))
+  const lines = listActiveLines(order).map(({ name, options, qty, unitPrice }) => ({
+    name,
+    optionNames: options.map((option) => option.name),
+    qty,
+    amount: toDecimalString(qty * unitPrice),
+  }))
 
   return (
     <Card className="gap-3">

@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/screen"
 import { SkeletonList } from "@/components/ui/skeleton-list"
 import { useStoredCheckoutDraft } from "@/hooks/use-checkout-draft"
 import { useOutletStore } from "@/hooks/use-stores"
+import { listActiveLines } from "@/store/order-lines"
 import { selectOrderBill, selectOrderView } from "@/store/selectors"
 import { isOrderActive } from "@/store/views"
 
@@ -18,7 +19,7 @@ export default function BillScreen() {
   const storedDraft = useStoredCheckoutDraft(orderId)
 
   const isActive = order !== undefined && isOrderActive(order)
-  const isBillable = isActive && order.lines.some((line) => line.state !== "cancelled")
+  const isBillable = isActive && listActiveLines(order).length > 0
   if (!order || !(isBillable || hasBill)) {
     return (
       <Screen title="Bill">
