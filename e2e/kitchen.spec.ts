@@ -9,12 +9,11 @@ import {
 } from "./screens/kitchen"
 import { goBack } from "./screens/navigation"
 import { cancelSentLine, getAddButton, toggleOrderLines } from "./screens/order"
+import { sendDosaKot } from "./support/bills"
 import { expect, test } from "./support/fixtures"
+import { setKotStatus } from "./support/kots"
 
-test("ready food alerts its waiter and marks the table until it is opened", async ({
-  openDevice,
-  outlet,
-}) => {
+test("ready food alerts its waiter", async ({ openDevice, outlet }) => {
   const waiter = await openDevice("waiter")
   const kitchen = await openDevice("kitchen")
   await sendKot(waiter.staff.api, outlet.getTable("T1"), [{ item: outlet.getItem("Masala Dosa") }])
@@ -24,13 +23,18 @@ test("ready food alerts its waiter and marks the table until it is opened", asyn
 
   await expect(waiter.page.getByText("Table T1 is ready")).toBeVisible()
   expect((await waiter.getActivity()).vibrations).toEqual(["alert"])
-  await expect(getTableTile(waiter.page, "T1")).toHaveAccessibleName(/Food ready/)
+})
 
-  await openTable(waiter.page, "T1")
-  await expect(getAddButton(waiter.page, "Masala Dosa")).toBeVisible()
-  await goBack(waiter.page)
+test("ready food marks its table until the table is opened", async ({ openDevice, outlet }) => {
+  const { page } = await openDevice("waiter")
+  await setKotStatus(outlet.owner.api, await sendDosaKot(outlet), "ready")
+  await expect(getTableTile(page, "T1")).toHaveAccessibleName(/Food ready/)
 
-  await expect(getTableTile(waiter.page, "T1")).not.toHaveAccessibleName(/Food ready/)
+  await openTable(page, "T1")
+  await expect(getAddButton(page, "Masala Dosa")).toBeVisible()
+  await goBack(page)
+
+  await expect(getTableTile(page, "T1")).not.toHaveAccessibleName(/Food ready/)
 })
 
 test("acknowledging the cancellation of a whole KOT clears both cards", async ({

@@ -66,7 +66,7 @@ test.describe("with a month of sales", () => {
     await expect(getCloseDayButton(page)).toBeEnabled()
     await captureScreen(page, "day-close")
     await recordCashOut(page, "1850", "Vegetables, milk and a gas cylinder for tomorrow")
-    await enterCashCount(page, { counted: "300" })
+    await enterCashCount(page, { opening: "2500", counted: "300" })
     await page.getByText("Short by").scrollIntoViewIfNeeded()
     await captureScreen(page, "day-close-count", { dark: true })
 
