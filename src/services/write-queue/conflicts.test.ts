@@ -1,3 +1,4 @@
+import { selectRejections } from "@/store/rejections"
 import type { EventServer } from "@test/event-server"
 import { buildOrder } from "@test/factories"
 import {
@@ -91,6 +92,33 @@ test("a refused order whose lines were all removed needs no attention", async ()
   await reconnect(waiter)
 
   expect(waiter.getState()).toMatchObject({ pendingWrites: [], rejectedWrites: [] })
+})
+
+describe("a party seated after a cancellation that the server refuses", () => {
+  async function replaceBilledParty() {
+    const { waiter, setOrderStatus } = await openRestaurant()
+    const { orderId, lineId } = await sendItem(waiter, dosa)
+    await waiter.goOffline()
+    await waiter.services.orders.cancelLine(orderId, lineId, { qty: 1, reason: "Guest left" })
+    await waiter.services.orders.cancelOrder(orderId)
+    await sendItem(waiter, tea)
+    setOrderStatus(orderId, "billed")
+    await reconnect(waiter)
+    return waiter.getState()
+  }
+
+  test("keeps its KOT", async () => {
+    const { rejectedWrites } = await replaceBilledParty()
+
+    expect(rejectedWrites.map((entry) => entry.write.kind)).toContain("sendKot")
+  })
+
+  test("needs a decision of its own", async () => {
+    const rejections = selectRejections(await replaceBilledParty())
+
+    const refusedKinds = rejections.map(({ refusedEntry }) => refusedEntry.write.kind)
+    expect(refusedKinds).toEqual(["cancelLine", "createOrder"])
+  })
 })
 
 describe("an item that has sold out", () => {

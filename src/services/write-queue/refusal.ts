@@ -10,20 +10,22 @@ export async function applyRefusal(
   error: Conflict["error"],
 ): Promise<void> {
   const { createUuid } = adapters
-  const { orders, pendingWrites } = outletStore.getState()
-  const laterEntries = pendingWrites.filter((other) => other.sequenceNumber > entry.sequenceNumber)
+  const { orders, pendingWrites, rejectedWrites } = outletStore.getState()
 
   if (entry.write.kind === "createOrder") {
     const { orderId } = entry.write
     const isOfOrder = (other: QueueEntry) => isOrderEntry(other) && other.write.orderId === orderId
+    const orderEntries = [...pendingWrites, ...rejectedWrites].filter(isOfOrder)
     // The user has removed every line again, so there is nothing to recover.
-    if (!laterEntries.filter(isOfOrder).some((other) => addsLines(other.write))) {
+    if (!orderEntries.some((other) => addsLines(other.write))) {
       await queue.updateEntries((entries) => entries.filter((other) => !isOfOrder(other)))
       return
     }
   }
 
-  const laterWrites = laterEntries.map((other) => other.write)
+  const laterWrites = pendingWrites
+    .filter((other) => other.sequenceNumber > entry.sequenceNumber)
+    .map((other) => other.write)
   const conflict = { entry, laterWrites, error, orders, createUuid }
   const { resubmitted = [], rejected } = resolveConflict(conflict)
 

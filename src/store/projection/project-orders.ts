@@ -1,3 +1,5 @@
+import sortBy from "lodash/sortBy"
+
 import { resolveOrderId, type OutletState, type Views } from "@/store/outlet-store"
 import { collectViews, deriveView } from "@/store/projection/derive-view"
 import {
@@ -68,9 +70,11 @@ function groupWritesByOrder(state: OutletState) {
       mainOrderIdsByTable.set(order.tableId, order.id)
     }
   }
-  for (const entry of state.pendingWrites.filter(isOrderEntry)) assignEntry(entry, "hasQueuedWrite")
-  for (const entry of state.rejectedWrites.filter(isOrderEntry)) {
-    assignEntry(entry, "hasRejectedWrite")
+  // The aliases decide which writes a rejection holds back, so they must not depend on that in turn.
+  const entries = sortBy([...state.pendingWrites, ...state.rejectedWrites], "sequenceNumber")
+  const rejectedEntries = new Set(state.rejectedWrites)
+  for (const entry of entries.filter(isOrderEntry)) {
+    assignEntry(entry, rejectedEntries.has(entry) ? "hasRejectedWrite" : "hasQueuedWrite")
   }
   return { sources, orderAliases }
 }
