@@ -28,7 +28,7 @@ export function listTotalRows(amounts: BillAmounts, format: BillFormat): TotalRo
     toMinorUnits(discount) !== 0 && { label: discountLabel, amount: `-${discount}` },
     showsTaxableValue && { label: "Taxable value", amount: taxableAmount },
     ...taxes.map((tax) => ({ label: formatTaxLabel(tax, amounts, format), amount: tax.amount })),
-    toMinorUnits(roundOff) !== 0 && { label: "Round off", amount: roundOff },
+    toMinorUnits(roundOff) !== 0 && { label: "Round-off", amount: roundOff },
   ])
 }
 

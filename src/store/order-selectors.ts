@@ -8,6 +8,7 @@ import { toMinorUnits } from "@/lib/money"
 import type { MenuItem, OptionGroup } from "@/lib/records"
 import { isLineLocked, isLineUnsent } from "@/store/order-lines"
 import type { OutletState } from "@/store/outlet-store"
+import { getPrintState } from "@/store/print-state"
 import {
   selectActiveOrders,
   selectMenuItems,
@@ -42,11 +43,22 @@ export function selectOrderParts(state: OutletState, order: OrderView): OrderVie
 
 /** Selects the order's newest unfinished KOT, or its newest KOT if all are ready. */
 export function selectCurrentKot(state: OutletState, order: OrderView): KotView | undefined {
-  const kots = order.lines
-    .filter(isLineLocked)
-    .flatMap((line) => state.kotViews[line.kotId ?? ""] ?? [])
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+  const kots = selectLineKots(state, order).sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  )
   return kots.find((kot) => kot.status !== "ready") ?? kots[0]
+}
+
+export function selectHasFailedPrint(
+  state: OutletState,
+  order: OrderView,
+  serverTime: number,
+): boolean {
+  return selectLineKots(state, order).some((kot) => getPrintState(kot, serverTime) === "failed")
+}
+
+function selectLineKots(state: OutletState, order: OrderView): KotView[] {
+  return order.lines.filter(isLineLocked).flatMap((line) => state.kotViews[line.kotId ?? ""] ?? [])
 }
 
 /** Sums the bill totals of billed orders and the subtotals of the others, in minor units. */

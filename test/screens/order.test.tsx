@@ -6,10 +6,12 @@ import { startDevice } from "@test/device"
 import { createEventServer } from "@test/event-server"
 import {
   buildCategory,
+  buildKot,
   buildMenuItem,
   buildOptionGroup,
   buildOrder,
   buildOrderLine,
+  buildPrintJob,
   buildTable,
 } from "@test/factories"
 import { renderApp } from "@test/render-app"
@@ -38,9 +40,9 @@ function buildDosaOrder(lineFields, orderFields = {}) {
   return buildOrder({ tableId: table.id, lines: [line], ...orderFields })
 }
 
-async function openOrder(...orders) {
+async function openOrder(...records) {
   const server = createEventServer({
-    records: [table, mains, drinks, measures, dosa, curry, rum, ...orders],
+    records: [table, mains, drinks, measures, dosa, curry, rum, ...records],
   })
   const device = await startDevice(server, { role: "waiter" })
   await renderApp(device, `/orders/${randomUUID()}?type=dineIn&tableId=${table.id}`)
@@ -183,4 +185,21 @@ test("the screen of a settled order does not show the table's next party", async
   )
 
   expect(await screen.findByText("This order is closed")).toBeOnTheScreen()
+})
+
+test("the summary shows that a ticket did not print", async () => {
+  const kot = buildKot({ printJobs: [buildPrintJob({ status: "failed" })] })
+
+  await openOrder(buildDosaOrder({ kotId: kot.id }), kot)
+
+  expect(await screen.findByText("Print failed")).toBeOnTheScreen()
+})
+
+test("cancelling an order with sent lines is refused without a confirmation", async () => {
+  await openOrder(buildDosaOrder({ kotId: randomUUID() }))
+  await pressButton("More actions")
+
+  await userEvent.press(await screen.findByRole("menuitem", { name: /Cancel order/ }))
+
+  expect(await screen.findByText(/Cancel the items that were sent/)).toBeOnTheScreen()
 })

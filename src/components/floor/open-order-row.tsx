@@ -1,7 +1,7 @@
 import { memo } from "react"
 import { Pressable, View } from "react-native"
 
-import { KotStatusPill } from "@/components/kitchen/kot-status-pill"
+import { OrderProgressPill } from "@/components/order/order-progress-pill"
 import { Icon } from "@/components/ui/icon"
 import { StatusPill } from "@/components/ui/status-pill"
 import { Text } from "@/components/ui/text"
@@ -11,24 +11,23 @@ import { useOutlet, useOutletStore } from "@/hooks/use-stores"
 import { formatCount } from "@/lib/formatters"
 import { formatCompactMoney } from "@/lib/money"
 import { countItems, isLineUnsent, listActiveLines } from "@/store/order-lines"
-import { selectCurrentKot, selectRunningTotal } from "@/store/order-selectors"
-import type { KotView, OrderView } from "@/store/views"
+import { selectRunningTotal } from "@/store/order-selectors"
+import type { OrderView } from "@/store/views"
 
 type OpenOrderRowProps = { order: OrderView; onOpenOrder(orderId: string): void }
 
-function renderStatus(order: OrderView, kot: KotView | undefined) {
+function renderStatus(order: OrderView) {
   if (order.hasRejectedWrite) return <StatusPill label="Not synced" tone="danger" />
   if (order.status === "billed") return <StatusPill label="Billed" tone="info" />
   if (order.lines.some((line) => isLineUnsent(line) && !line.held)) {
     return <StatusPill label="Not sent" icon="create-outline" />
   }
-  return kot && <KotStatusPill kot={kot} />
+  return <OrderProgressPill order={order} />
 }
 
 export const OpenOrderRow = memo(function OpenOrderRow({ order, onOpenOrder }: OpenOrderRowProps) {
   const { currency } = useOutlet()
   const title = useOrderTitle(order)
-  const kot = useOutletStore((state) => selectCurrentKot(state, order))
   const amount = useOutletStore((state) => selectRunningTotal(state, [order]))
   const titleParts = [title, order.parentOrderId && "Split", order.customerName]
   const itemCount = countItems(listActiveLines(order))
@@ -51,7 +50,7 @@ export const OpenOrderRow = memo(function OpenOrderRow({ order, onOpenOrder }: O
           {order.waiterName}
         </Text>
       </View>
-      {renderStatus(order, kot)}
+      {renderStatus(order)}
     </Pressable>
   )
 })

@@ -73,7 +73,7 @@ export function CustomizeSheet({ item, line, editor, onClose }: CustomizeSheetPr
     <Sheet
       title={item.name}
       subtitle={formatCompactMoney(toMinorUnits(item.price), currency)}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={formState.isDirty || xor(optionIds, initialOptionIds).length > 0}
       onClose={onClose}
       footer={
         <View className="flex-row items-center gap-2">
@@ -107,7 +107,11 @@ export function CustomizeSheet({ item, line, editor, onClose }: CustomizeSheetPr
         <FormTextField control={control} name="note" label="Note for the kitchen" />
         <View className="flex-row flex-wrap gap-x-2">
           {recentNotes.map((note) => (
-            <Chip key={note} label={note} onPress={() => setValue("note", note)} />
+            <Chip
+              key={note}
+              label={note}
+              onPress={() => setValue("note", note, { shouldDirty: true })}
+            />
           ))}
         </View>
       </View>

@@ -8,7 +8,9 @@ import { MoveSheet } from "@/components/order-transfer/move-sheet"
 import { SplitSheet } from "@/components/order-transfer/split-sheet"
 import { OverflowMenu, type OverflowMenuItem } from "@/components/ui/overflow-menu"
 import { useMembership, useOutletStore } from "@/hooks/use-stores"
-import { countItems, listActiveLines } from "@/store/order-lines"
+import { ERROR_MESSAGES } from "@/lib/error-messages"
+import { showToast } from "@/providers/toast"
+import { countItems, isLineLocked, listActiveLines } from "@/store/order-lines"
 import { selectTables } from "@/store/selectors"
 import type { OrderView } from "@/store/views"
 
@@ -46,8 +48,16 @@ export function OrderActionsMenu({ order, onOpenOrder, onLeave }: OrderActionsMe
   }
   const items = ACTIONS.filter(({ name }) => isOffered[name]).map((action): OverflowMenuItem => ({
     ...action,
-    onPress: () => setOpenAction(action.name),
+    onPress: () => startAction(action.name),
   }))
+
+  function startAction(name: ActionName) {
+    if (name === "cancel" && order?.lines.some(isLineLocked)) {
+      showToast({ type: "info", title: ERROR_MESSAGES.order_has_sent_lines })
+    } else {
+      setOpenAction(name)
+    }
+  }
 
   function finishTransfer(targetOrderId: string) {
     closeAction()

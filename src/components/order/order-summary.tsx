@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native"
 
-import { KotStatusPill } from "@/components/kitchen/kot-status-pill"
+import { OrderProgressPill } from "@/components/order/order-progress-pill"
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useOutlet, useOutletStore } from "@/hooks/use-stores"
@@ -39,7 +39,7 @@ export function OrderSummary({ order, isExpanded, onToggle }: OrderSummaryProps)
             <Text className="flex-1">
               {formatCount(sentCount, "item")} sent{kot?.number ? ` · KOT ${kot.number}` : ""}
             </Text>
-            {kot && <KotStatusPill kot={kot} />}
+            <OrderProgressPill order={order} />
           </View>
         )}
         {unsentLines.length > 0 && (

@@ -83,7 +83,7 @@ test("a tax invoice shows each step from the subtotal to the total", async () =>
     "Taxable value | 216.00",
     "CGST 2.5% | 5.40",
     "SGST 2.5% | 5.40",
-    "Round off | 0.20",
+    "Round-off | 0.20",
     "Total | Rs.227.00",
   ])
 })
