@@ -1,7 +1,6 @@
 /** A child process of run.ts. It starts a backend, and runs one night for each seed in argv. */
 
 import { Semaphore } from "async-mutex"
-import noop from "lodash/noop"
 import once from "lodash/once"
 
 import { startBackend, type Backend } from "../dev/backend/start-backend"
@@ -40,9 +39,16 @@ async function checkNight(backend: Backend, seed: number): Promise<void> {
   process.send?.({ counts, violationCount: violations.length } satisfies NightOutcome)
 }
 
+/** The injected faults fill the server's log with other errors. These are the causes of a 500. */
+function printUnhandledException(logLine: string): void {
+  if (/Exception on|Error handling request/.test(logLine)) console.error(logLine)
+}
+
 async function runShard(seeds: number[]): Promise<void> {
-  // The injected faults fill the server's log with errors. Any 500 response is a violation.
-  const backend = await startBackend({ apiWorkerCount: API_WORKER_COUNT, onLogLine: noop })
+  const backend = await startBackend({
+    apiWorkerCount: API_WORKER_COUNT,
+    onLogLine: printUnhandledException,
+  })
   const abortShard = once(async (reason: unknown) => {
     console.error(reason)
     await backend.stop().finally(() => process.exit(1))
