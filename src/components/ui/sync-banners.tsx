@@ -1,5 +1,6 @@
 import { useRoute } from "@react-navigation/native"
 import { router } from "expo-router"
+import { memo } from "react"
 import { Pressable, View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
@@ -24,7 +25,7 @@ function OfflineBanner() {
   )
 }
 
-export function SyncBanners() {
+export const SyncBanners = memo(function SyncBanners() {
   const isOffline = useIsOffline()
   const rejectionCount = useOutletStore((state) => selectRejections(state).length)
   const isRecoveryScreen = useRoute().name === "needs-attention"
@@ -47,4 +48,4 @@ export function SyncBanners() {
       )}
     </>
   )
-}
+})

@@ -1,5 +1,3 @@
-import sortBy from "lodash/sortBy"
-
 import { resolveOrderId, type OutletState, type Views } from "@/store/outlet-store"
 import { collectViews, deriveView } from "@/store/projection/derive-view"
 import {
@@ -71,7 +69,9 @@ function groupWritesByOrder(state: OutletState) {
     }
   }
   // The aliases decide which writes a rejection holds back, so they must not depend on that in turn.
-  const entries = sortBy([...state.pendingWrites, ...state.rejectedWrites], "sequenceNumber")
+  const entries = [...state.pendingWrites, ...state.rejectedWrites].sort(
+    (first, second) => first.sequenceNumber - second.sequenceNumber,
+  )
   const rejectedEntries = new Set(state.rejectedWrites)
   for (const entry of entries.filter(isOrderEntry)) {
     assignEntry(entry, rejectedEntries.has(entry) ? "hasRejectedWrite" : "hasQueuedWrite")
