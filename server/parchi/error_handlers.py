@@ -10,6 +10,7 @@ from celery.exceptions import OperationalError as BrokerError
 from flask import Response, jsonify
 from flask_limiter import RateLimitExceeded
 from psycopg2.errors import UniqueViolation
+from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError, IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
@@ -21,7 +22,7 @@ from parchi.errors import (
     ServiceUnavailableError,
     TooManyRequestsError,
 )
-from parchi.extensions import limiter
+from parchi.extensions import db, limiter
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +38,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(IntegrityError, handle_integrity_error)
     app.register_error_handler(DBAPIError, handle_database_error)
+    app.register_error_handler(ValidationError, handle_serialization_error)
     app.register_error_handler(PoolTimeoutError, handle_pool_timeout)
     app.register_error_handler(BrokerError, handle_broker_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
@@ -71,6 +73,13 @@ def handle_database_error(error: DBAPIError) -> Response:
     if not isinstance(error, OperationalError) and not error.connection_invalidated:
         raise error
     return report_outage("PostgreSQL is unavailable", error.orig)
+
+
+def handle_serialization_error(error: ValidationError) -> Response:
+    """Pydantic replaces the error of a failed lazy load with its own."""
+    if not db.session.connection().invalidated:
+        raise error
+    return report_outage("PostgreSQL is unavailable", None)
 
 
 def handle_pool_timeout(error: PoolTimeoutError) -> Response:

@@ -9,9 +9,12 @@ from sqlalchemy import func, select
 
 from parchi import database
 from parchi.extensions import db
+from parchi.orders import service as order_service
 from tests.support.accounts import create_email
 from tests.support.client import build_line, create_id
 from tests.support.network import LOOPBACK_HOST, wait_until
+
+TERMINATION_TIMEOUT_MS = 5000
 
 
 @pytest.fixture
@@ -122,13 +125,24 @@ def test_unresponsive_postgres_times_out(monkeypatch, request):
         psycopg2.connect(host=LOOPBACK_HOST, port=listener.getsockname()[1])
 
 
-def test_connection_lost_before_rollback_keeps_response(app, owner):
-    def terminate_connection(_sender, **_arguments):
-        process_id = db.session.scalar(select(func.pg_backend_pid()))
-        with db.engine.connect() as connection:
-            connection.execute(select(func.pg_terminate_backend(process_id, 5000)))
+def terminate_session_connection():
+    process_id = db.session.scalar(select(func.pg_backend_pid()))
+    with db.engine.connect() as connection:
+        connection.execute(select(func.pg_terminate_backend(process_id, TERMINATION_TIMEOUT_MS)))
 
-    with request_finished.connected_to(terminate_connection, app):
+
+def test_connection_lost_before_rollback_keeps_response(app, owner):
+    with request_finished.connected_to(lambda *_, **__: terminate_session_connection(), app):
         response = owner.get("/tables")
 
     assert response.status_code == 200
+
+
+def test_connection_lost_before_lazy_load_gets_503(monkeypatch, waiter, table):
+    waiter.open_order(table)
+    # The order's lines are loaded only when the response is serialized.
+    monkeypatch.setattr(order_service, "alias_order", lambda *_: terminate_session_connection())
+
+    response = waiter.post_order(table)
+
+    assert response.status_code == 503
