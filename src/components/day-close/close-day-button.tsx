@@ -8,8 +8,9 @@ type CloseDayButtonProps = { onPress(): void }
 
 function selectUnsyncedMessage({ pendingWrites, rejectedWrites }: OutletState): string | null {
   if (rejectedWrites.length > 0) return "Sort out the changes that need attention before closing."
-  if (pendingWrites.length > 0) return "Changes on this phone must sync before you close the day."
-  return null
+  // A device queues a report whenever it prints a ticket, which changes no figure of the day.
+  if (pendingWrites.every(({ write }) => write.kind === "reportPrint")) return null
+  return "Changes on this phone must sync before you close the day."
 }
 
 export function CloseDayButton({ onPress }: CloseDayButtonProps) {
