@@ -73,7 +73,7 @@ export function CustomizeSheet({ item, line, editor, onClose }: CustomizeSheetPr
     <Sheet
       title={item.name}
       subtitle={formatCompactMoney(toMinorUnits(item.price), currency)}
-      hasUnsavedChanges={formState.isDirty || xor(optionIds, initialOptionIds).length > 0}
+      hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <View className="flex-row items-center gap-2">
